@@ -1,0 +1,67 @@
+import { STATUS_CODES } from 'node:http';
+
+import type { Problem } from '@rugiada/contract';
+import { get, truncate } from 'es-toolkit/compat';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+const MAX_ECHOED_VALUE_LENGTH = 60;
+
+/** An error whose message is safe to send to the client. */
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+    readonly retryAfterSeconds?: number
+  ) {
+    super(message);
+  }
+}
+
+/** Formats one validation issue, such as `lat must be a decimal number, received "abc"`. */
+export function formatValidationIssue(
+  path: PropertyKey[],
+  message: string,
+  input: unknown
+): string {
+  const value: unknown = path.length > 0 ? get(input, path) : input;
+  const received = truncate(JSON.stringify(value) ?? 'nothing', {
+    length: MAX_ECHOED_VALUE_LENGTH,
+  });
+  return `${path.join('.') || 'body'}: ${message}, received ${received}`;
+}
+
+function formatClientError(error: FastifyError, request: FastifyRequest): string {
+  if (!error.validation || !error.validationContext) {
+    return error.message;
+  }
+  const { body, headers, params, query: querystring } = request;
+  const input = { body, headers, params, querystring }[error.validationContext];
+  return error.validation
+    .map(({ instancePath, message = 'is invalid' }) =>
+      formatValidationIssue(instancePath.split('/').filter(Boolean), message, input)
+    )
+    .join('; ');
+}
+
+export function sendProblem(reply: FastifyReply, status: number, detail: string): FastifyReply {
+  const problem: Problem = { title: STATUS_CODES[status] ?? 'Error', status, detail };
+  return reply.code(status).type('application/problem+json').send(JSON.stringify(problem));
+}
+
+export function handleError(
+  error: FastifyError | HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply
+): FastifyReply {
+  if (error instanceof HttpError) {
+    if (error.retryAfterSeconds !== undefined) {
+      reply.header('retry-after', error.retryAfterSeconds);
+    }
+    return sendProblem(reply, error.statusCode, error.message);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return sendProblem(reply, error.statusCode, formatClientError(error, request));
+  }
+  request.log.error(error, 'Request failed');
+  return sendProblem(reply, 500, 'The server failed to process the request');
+}
