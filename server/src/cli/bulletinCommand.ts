@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createBulletinCommand(): Command {
+  return new Command('bulletin');
+}

@@ -1,0 +1,21 @@
+import { Command } from 'commander';
+
+import { UsageError } from '../errors';
+import { createBacktestCommand } from './backtestCommand';
+import { createBulletinCommand } from './bulletinCommand';
+import { createReportsCommand } from './reportsCommand';
+import { createStationsCommand } from './stationsCommand';
+import { createWeatherCommand } from './weatherCommand';
+
+new Command('rugiada')
+  .description('Operator commands of the Rugiada bulletin server')
+  .addCommand(createWeatherCommand())
+  .addCommand(createBulletinCommand())
+  .addCommand(createBacktestCommand())
+  .addCommand(createReportsCommand())
+  .addCommand(createStationsCommand())
+  .parseAsync()
+  .catch((error: unknown) => {
+    console.error(error instanceof UsageError ? `error: ${error.message}` : error);
+    process.exitCode = 1;
+  });

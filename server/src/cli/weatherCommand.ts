@@ -1,0 +1,5 @@
+import { Command } from 'commander';
+
+export function createWeatherCommand(): Command {
+  return new Command('weather');
+}
