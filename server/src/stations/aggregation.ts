@@ -1,0 +1,97 @@
+import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { clamp, countBy, identity, maxBy, mean, round, sum } from 'es-toolkit';
+
+import {
+  createEmptyValues,
+  STATION_VARIABLES,
+  type StationHour,
+  type StationReading,
+  type StationVariable,
+} from './readings';
+
+const MIN_INTERVAL_MINUTES = 5;
+
+/** A gap of this many intervals allows for clock jitter, but not for a missing reading. */
+const MAX_GAP_INTERVAL_RATIO = 1.5;
+
+export const VALUE_DECIMAL_PLACES = 2;
+
+/** The variables that describe the whole hour. The others take the hour's last reading. */
+const PERIOD_AGGREGATORS: Partial<Record<StationVariable, (values: number[]) => number>> = {
+  precipitationMm: sum,
+  windSpeedKmh: mean,
+  windGustKmh: values => Math.max(...values),
+};
+
+/** A reading belongs to the hour that ends at or after its timestamp. */
+export function getHourEndMs(timeMs: number): number {
+  return Math.ceil(timeMs / millisecondsInHour) * millisecondsInHour;
+}
+
+function listGapsMs(readings: StationReading[]): number[] {
+  return readings
+    .map(({ timeMs }, index) => timeMs - (readings[index - 1]?.timeMs ?? timeMs))
+    .slice(1);
+}
+
+/** Returns the most frequent gap between ascending readings; the shortest one wins a tie. */
+export function findReadingInterval(readings: StationReading[]): {
+  intervalMinutes: number;
+  occurrenceCount: number;
+} {
+  const gapsMinutes = listGapsMs(readings).map(gapMs => Math.round(gapMs / millisecondsInMinute));
+  const gapCounts = Object.entries(countBy(gapsMinutes, identity<number>));
+  const [minutes, occurrenceCount] = maxBy(gapCounts, ([, count]) => count) ?? [0, 0];
+  return { intervalMinutes: Number(minutes), occurrenceCount };
+}
+
+/** Returns the longest gap between two of these readings that is not an outage. */
+export function calculateMaxGapMs(readings: StationReading[]): number {
+  const { intervalMinutes } = findReadingInterval(readings);
+  const clampedMinutes = clamp(intervalMinutes, MIN_INTERVAL_MINUTES, minutesInHour);
+  return clampedMinutes * millisecondsInMinute * MAX_GAP_INTERVAL_RATIO;
+}
+
+function hasOutage(hourReadings: StationReading[], maxGapMs: number): boolean {
+  const innerGapsMs = listGapsMs(hourReadings);
+  const outerGapMs = millisecondsInHour - sum(innerGapsMs);
+  return Math.max(outerGapMs, ...innerGapsMs) > maxGapMs;
+}
+
+function aggregateHour(timeMs: number, readings: StationReading[], maxGapMs: number): StationHour {
+  const hour: StationHour = { timeMs, ...createEmptyValues(), partialVariables: [] };
+  for (const variable of STATION_VARIABLES) {
+    const validReadings = readings.filter(reading => reading[variable] !== null);
+    const lastReading = validReadings.at(-1);
+    if (!lastReading) {
+      continue;
+    }
+    const aggregate = PERIOD_AGGREGATORS[variable];
+    const value = aggregate
+      ? aggregate(validReadings.map(reading => Number(reading[variable])))
+      : Number(lastReading[variable]);
+    const isPartial = aggregate
+      ? hasOutage(validReadings, maxGapMs)
+      : timeMs - lastReading.timeMs > maxGapMs;
+    hour[variable] = round(value, VALUE_DECIMAL_PLACES);
+    if (isPartial) {
+      hour.partialVariables.push(variable);
+    }
+  }
+  return hour;
+}
+
+/** Aggregates ascending readings into ascending hours. Hours without a valid value are omitted. */
+export function aggregateReadings(readings: StationReading[]): StationHour[] {
+  const maxGapMs = calculateMaxGapMs(readings);
+  const readingsByHour = new Map<number, StationReading[]>();
+  for (const reading of readings) {
+    const hourEndMs = getHourEndMs(reading.timeMs);
+    const hourReadings = readingsByHour.get(hourEndMs) ?? [];
+    hourReadings.push(reading);
+    readingsByHour.set(hourEndMs, hourReadings);
+  }
+  return [...readingsByHour]
+    .map(([hourEndMs, hourReadings]) => aggregateHour(hourEndMs, hourReadings, maxGapMs))
+    .filter(hour => STATION_VARIABLES.some(variable => hour[variable] !== null));
+}

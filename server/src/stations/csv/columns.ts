@@ -1,0 +1,122 @@
+import { identity } from 'es-toolkit';
+
+import { UsageError } from '../../errors';
+import { STATION_VARIABLES, type StationVariable } from '../readings';
+import {
+  convertFahrenheitToCelsius,
+  convertInchesToMm,
+  convertKnotsToKmh,
+  convertMphToKmh,
+  convertMpsToKmh,
+  type UnitConverter,
+} from '../units';
+
+export interface Unit {
+  symbol: string;
+  /** Matches the unit's spellings after `normalizeLabel`. */
+  pattern: RegExp;
+  convert: UnitConverter;
+}
+
+export interface ValueColumn {
+  index: number;
+  label: string;
+  variable: StationVariable;
+  unit: Unit;
+}
+
+/** The first unit of each list also matches a label without a unit. */
+const TEMPERATURE_UNITS: Unit[] = [
+  { symbol: '°C', pattern: /^(o?c|degc|gradi|gradic|celsius)?$/, convert: identity },
+  { symbol: '°F', pattern: /^(o?f|degf|fahrenheit)$/, convert: convertFahrenheitToCelsius },
+];
+const HUMIDITY_UNITS: Unit[] = [
+  { symbol: '%', pattern: /^(pct|percent|rh|ur)?$/, convert: identity },
+];
+const RAIN_UNITS: Unit[] = [
+  { symbol: 'mm', pattern: /^(mm)?$/, convert: identity },
+  { symbol: 'in', pattern: /^(in|inch|inches)$/, convert: convertInchesToMm },
+];
+const WIND_UNITS: Unit[] = [
+  { symbol: 'km/h', pattern: /^(kmh|kph)?$/, convert: identity },
+  { symbol: 'm/s', pattern: /^(ms|mps|msec)$/, convert: convertMpsToKmh },
+  { symbol: 'mph', pattern: /^mph$/, convert: convertMphToKmh },
+  { symbol: 'knots', pattern: /^(kn|kts?|knots|nodi)$/, convert: convertKnotsToKmh },
+];
+
+/** `namePattern` matches the start of a normalized label; the rest of the label is the unit. */
+const COLUMN_FORMATS: Record<StationVariable, { namePattern: RegExp; units: Unit[] }> = {
+  temperatureC: {
+    namePattern: /^(outdoor|outside|air)?temp(eratur[ae])?(aria|esterna|media|2m)?/,
+    units: TEMPERATURE_UNITS,
+  },
+  relativeHumidityPct: {
+    namePattern:
+      /^((outdoor|outside|relative)?hum(idity)?(2m)?|umidita?(relativa|esterna)?(media)?|ur|rh)/,
+    units: HUMIDITY_UNITS,
+  },
+  precipitationMm: {
+    namePattern: /^(precipitation|rain(fall)?|pioggia|precipitazion[ei])/,
+    units: RAIN_UNITS,
+  },
+  windSpeedKmh: {
+    namePattern: /^((avg)?wind(speed)?(10m)?|(velocita?(del)?)?vento(medio)?)/,
+    units: WIND_UNITS,
+  },
+  windGustKmh: {
+    namePattern: /^(highwindspeed|(wind)?gusts?(10m)?|raffic(a|he)(vento)?(massima|max)?)/,
+    units: WIND_UNITS,
+  },
+};
+
+/** Precedes the unit in `Rain - mm`, `Pioggia (mm)` and `Pioggia [mm]`. */
+const UNIT_SEPARATOR = /\s-\s|[([]/;
+
+/** Keeps only ASCII letters and digits, which are the same bytes in UTF-8 and Latin-1. */
+export function normalizeLabel(label: string): string {
+  return label
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+function findMatchingColumns(labels: string[], variable: StationVariable): ValueColumn[] {
+  const { namePattern, units } = COLUMN_FORMATS[variable];
+  return labels.flatMap((label, index) => {
+    const normalizedLabel = normalizeLabel(label);
+    const unitText = normalizedLabel.replace(namePattern, '');
+    const unit = units.find(({ pattern }) => pattern.test(unitText));
+    return namePattern.test(normalizedLabel) && unit ? [{ index, label, variable, unit }] : [];
+  });
+}
+
+function assertNoUnknownUnit(labels: string[], variable: StationVariable): void {
+  const { namePattern, units } = COLUMN_FORMATS[variable];
+  for (const label of labels) {
+    const name = normalizeLabel(label.split(UNIT_SEPARATOR)[0] ?? '');
+    if (namePattern.exec(name)?.[0] === name) {
+      const symbols = units.map(unit => unit.symbol).join(', ');
+      throw new UsageError(`column "${label}" has an unknown unit; supported units: ${symbols}`);
+    }
+  }
+}
+
+export function hasValueColumn(labels: string[]): boolean {
+  return Object.values(COLUMN_FORMATS).some(({ namePattern }) =>
+    labels.some(label => namePattern.test(normalizeLabel(label)))
+  );
+}
+
+export function findValueColumns(labels: string[]): ValueColumn[] {
+  return STATION_VARIABLES.flatMap(variable => {
+    const columns = findMatchingColumns(labels, variable);
+    if (columns.length === 0) {
+      assertNoUnknownUnit(labels, variable);
+    }
+    if (columns.length > 1) {
+      const names = columns.map(({ index, label }) => `${index + 1} ("${label}")`).join(' and ');
+      throw new UsageError(`columns ${names} hold the same variable; remove or rename all but one`);
+    }
+    return columns;
+  });
+}
