@@ -1,7 +1,14 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-import { type Crop, cropSchema, varietySchema } from './crops';
+import {
+  type Crop,
+  cropSchema,
+  GRAPE_VARIETIES,
+  OLIVE_CULTIVARS,
+  type Variety,
+  varietySchema,
+} from './crops';
 import {
   createQueryNumberSchema,
   createRangeSchema,
@@ -24,6 +31,12 @@ export const MAX_REPORTS_PER_DAY = 10;
 export const MAX_PHOTO_EDGE_PX = 1280;
 export const NEARBY_RADIUS_KM = 15;
 export const NEARBY_DAY_COUNT = 14;
+
+export const VARIETIES_BY_CROP: Record<Crop, readonly Variety[]> = {
+  vine: GRAPE_VARIETIES,
+  olive: OLIVE_CULTIVARS,
+  garden: [],
+};
 
 const PEST_CODES_BY_CROP_AND_CATEGORY: Record<Crop, Partial<Record<ReportCategory, PestCode[]>>> = {
   vine: { disease_symptom: ['downy_mildew', 'powdery_mildew', 'botrytis'], pest: ['berry_moth'] },
@@ -60,14 +73,30 @@ export const reportContentSchema = z.object({
     .default(''),
 });
 
+function isVarietyValid({ crop, variety }: ReportContent): boolean {
+  return variety === null || VARIETIES_BY_CROP[crop].includes(variety);
+}
+
+function isSuspectedRiskCodeValid({ category, crop, suspectedRiskCode }: ReportContent): boolean {
+  return (
+    suspectedRiskCode === null || listSuspectedRiskCodes(crop, category).includes(suspectedRiskCode)
+  );
+}
+
 /** The body of `POST /reports`. */
-export const reportSubmissionSchema = reportContentSchema.extend({
-  installId: z.guid().describe('Random per installation. Used only for the daily limit.'),
-  localId: z.guid().describe('Idempotency key.'),
-  latRounded: latitudeSchema,
-  lonRounded: longitudeSchema,
-  observedAt: z.iso.datetime({ offset: true }),
-});
+export const reportSubmissionSchema = reportContentSchema
+  .extend({
+    installId: z.guid().describe('Random per installation. Used only for the daily limit.'),
+    localId: z.guid().describe('Idempotency key.'),
+    latRounded: latitudeSchema,
+    lonRounded: longitudeSchema,
+    observedAt: z.iso.datetime({ offset: true }),
+  })
+  .refine(isVarietyValid, { path: ['variety'], error: 'must be a variety of crop' })
+  .refine(isSuspectedRiskCodeValid, {
+    path: ['suspectedRiskCode'],
+    error: 'must match crop and category',
+  });
 
 export const reportReceiptSchema = z.object({
   serverId: z.guid().describe('A secret that authorizes deletion of the report.'),

@@ -1,0 +1,99 @@
+import Table from 'cli-table3';
+import { Command, InvalidArgumentError } from 'commander';
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+
+import { UsageError } from '../errors';
+import { parseDateArgument } from './options';
+import { runWithDependencies } from './runWithDependencies';
+import { deleteReportsByPublicId } from '../reports/deletion';
+import { exportReports } from '../reports/export';
+import type { ReportPeriod } from '../reports/periodQuery';
+import { summarizeReports, type SummaryRow } from '../reports/summary';
+
+function validatePeriod({ from, to }: ReportPeriod): void {
+  if (from && to && from > to) {
+    throw new UsageError(`--from ${from} must not be later than --to ${to}`);
+  }
+}
+
+function createPeriodCommand(name: string): Command {
+  return new Command(name)
+    .option('--from <date>', 'first date of observation, YYYY-MM-DD', parseDateArgument)
+    .option('--to <date>', 'last date of observation, YYYY-MM-DD', parseDateArgument)
+    .hook('preAction', command => validatePeriod(command.opts()));
+}
+
+function formatSummary(rows: SummaryRow[]): string {
+  if (rows.length === 0) {
+    return 'No reports in this period.';
+  }
+  const table = new Table({
+    head: ['Week of', 'Municipality', 'Crop', 'Observation', 'Reports', 'Max severity'],
+    style: { compact: true, head: [], border: [] },
+  });
+  for (const row of rows) {
+    table.push([
+      row.weekStartDate,
+      row.municipality ?? '(outside the district)',
+      row.crop,
+      row.suspectedRiskCode ?? row.category,
+      row.reportCount,
+      row.maxSeverity,
+    ]);
+  }
+  return `${table.toString()}\nReports: ${sumBy(rows, row => row.reportCount)}`;
+}
+
+function createSummarizeCommand(): Command {
+  return createPeriodCommand('summarize')
+    .description('count reports by week and municipality')
+    .option('--json', 'print JSON instead of a table')
+    .action((options: ReportPeriod & { json?: boolean }) =>
+      runWithDependencies(async ({ database }) => {
+        const rows = await summarizeReports(database, options);
+        console.log(options.json ? JSON.stringify(rows, null, 2) : formatSummary(rows));
+      })
+    );
+}
+
+function createExportCommand(): Command {
+  return createPeriodCommand('export')
+    .description('write reports.csv and the photos to a directory')
+    .argument('<output-directory>', 'a new or empty directory')
+    .action((outputDirectory: string, period: ReportPeriod) =>
+      runWithDependencies(async ({ database }) => {
+        const { reportCount, photoCount } = await exportReports(database, period, outputDirectory);
+        console.log(
+          `Exported to ${outputDirectory}. Reports: ${reportCount}, photos: ${photoCount}`
+        );
+      })
+    );
+}
+
+function appendReportId(value: string, previousIds: string[] = []): string[] {
+  if (!z.guid().safeParse(value).success) {
+    throw new InvalidArgumentError('Expected a UUID from the id column of an export.');
+  }
+  return [...previousIds, value.toLowerCase()];
+}
+
+function createDeleteCommand(): Command {
+  return new Command('delete')
+    .description('delete reports with their notes and photos')
+    .argument('<ids...>', 'ids from an export or from GET /reports/nearby', appendReportId)
+    .action((publicIds: string[]) =>
+      runWithDependencies(async ({ database }) => {
+        const reportCount = await deleteReportsByPublicId(database, publicIds);
+        console.log(`Deleted reports: ${reportCount}`);
+      })
+    );
+}
+
+export function createReportsCommand(): Command {
+  return new Command('reports')
+    .description('summarize, export and delete field reports')
+    .addCommand(createSummarizeCommand())
+    .addCommand(createExportCommand())
+    .addCommand(createDeleteCommand());
+}
