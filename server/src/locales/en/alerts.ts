@@ -1,0 +1,22 @@
+export const alerts = {
+  high: 'high risk',
+  veryHigh: 'very high risk',
+  gardenFrostBody: 'Cover the garden with fleece before evening and move pots under shelter.',
+  titles: {
+    frost: 'Frost from {{previousDay}} night to {{day}}: {{level}}',
+    hail: 'Hail on {{day}}: {{level}}',
+    drought: 'Drought on {{day}}: {{level}}',
+    wildfire: 'Wildfire on {{day}}: {{level}}',
+    flood: 'Flooding on {{day}}: {{level}}',
+    wind: 'Strong wind on {{day}}: {{level}}',
+    dust: 'Saharan dust on {{day}}: {{level}}',
+    downy_mildew: 'Downy mildew on {{day}}: {{level}}',
+    powdery_mildew: 'Powdery mildew on {{day}}: {{level}}',
+    botrytis: 'Grey mould on {{day}}: {{level}}',
+    berry_moth: 'Berry moth on {{day}}: {{level}}',
+    olive_fly: 'Olive fly on {{day}}: {{level}}',
+    peacock_spot: 'Peacock spot on {{day}}: {{level}}',
+    olive_knot: 'Olive knot on {{day}}: {{level}}',
+    garden_frost: 'Garden frost from {{previousDay}} night to {{day}}: {{level}}',
+  },
+};

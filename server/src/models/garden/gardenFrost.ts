@@ -1,0 +1,65 @@
+import { GARDEN_FROST_THRESHOLD_C, MAX_SCORE } from '@rugiada/contract';
+
+import { type AnnualPeriod, isInAnnualPeriod, type LocalDate } from '../../calendar';
+import type { RiskReason } from '../../locales/messageKeys';
+import { type Curve, interpolateCurve } from '../interpolate';
+import {
+  createMaximumFactor,
+  MIN_MEDIUM_SCORE,
+  PROTECTION_LOOKAHEAD_DAYS,
+  type RiskModel,
+} from '../riskModel';
+import type { Night } from '../weather/nights';
+
+/** Outside this period a garden has only hardy crops. The period and the scores are assumed. */
+const TENDER_CROP_PERIOD: AnnualPeriod = ['03-15', '11-15'];
+const TENDER_SCORE_BY_MINIMUM: Curve = [
+  [-3, 100],
+  [0, 75],
+  [2, 50],
+  [4, 25],
+  [6, 0],
+];
+const WINTER_SCORE_BY_MINIMUM: Curve = [
+  [-10, 100],
+  [-7, 75],
+  [-4, 50],
+  [2, 25],
+  [4, 0],
+];
+
+export function isTenderCropSeason(date: LocalDate): boolean {
+  return isInAnnualPeriod(date, TENDER_CROP_PERIOD);
+}
+
+export function calculateGardenFrostScore(date: LocalDate, minTemperatureC: number): number {
+  const curve = isTenderCropSeason(date) ? TENDER_SCORE_BY_MINIMUM : WINTER_SCORE_BY_MINIMUM;
+  return interpolateCurve(curve, minTemperatureC);
+}
+
+export function createGardenFrostModel(upcomingNights: readonly Night[]): RiskModel {
+  return {
+    lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
+    infectionDates: [],
+    assessDay: ({ date }) => {
+      const night = upcomingNights.find(candidate => candidate.date === date);
+      if (!night) return { hasEnded: true, score: 0, reasons: [], factors: [] };
+      if (night.minTemperatureC === null) return null;
+
+      const score = calculateGardenFrostScore(date, night.minTemperatureC);
+      return {
+        score,
+        upperBoundScore: night.isComplete ? undefined : MAX_SCORE,
+        reasons: ['gardenMinimum', getDamageReason(date, score)],
+        factors: [
+          createMaximumFactor('minTemperature', night.minTemperatureC, GARDEN_FROST_THRESHOLD_C),
+        ],
+      };
+    },
+  };
+}
+
+function getDamageReason(date: LocalDate, score: number): RiskReason {
+  if (score < MIN_MEDIUM_SCORE) return 'gardenNoFrost';
+  return isTenderCropSeason(date) ? 'gardenTenderCrops' : 'gardenHardyCrops';
+}

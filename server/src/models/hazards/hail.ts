@@ -1,0 +1,69 @@
+import type { Level } from '@rugiada/contract';
+
+import { findHazardInterval, getHigherLevel, type HazardAssessment } from './hazardAssessment';
+import type { WeatherHour } from '../../weather/weatherHour';
+import { getNumericRainMm } from '../weather/hourlySeries';
+import type { Timeline, WeatherDay } from '../weather/timeline';
+import { MIN_THUNDERSTORM_CODE } from '../weather/weatherCondition';
+
+/** WMO weather codes. */
+const HAIL_CODE = 96;
+const HEAVY_HAIL_CODE = 99;
+
+/** Assumed. CAPE measures the updraught, and a low freezing level lets hail reach the ground. */
+const MIN_STORM_RAIN_MM = 1;
+const STORM_RULES = [
+  { level: 3, minCapeJPerKg: 2500, maxFreezingLevelM: 4200 },
+  { level: 2, minCapeJPerKg: 2000, maxFreezingLevelM: Infinity },
+  { level: 2, minCapeJPerKg: 1000, maxFreezingLevelM: 4000 },
+  { level: 1, minCapeJPerKg: 500, maxFreezingLevelM: Infinity },
+] as const;
+
+/** Later storms cannot be located, so their level is at most 1. */
+const PREDICTABLE_DAY_COUNT = 3;
+
+/** The values that replace missing inputs, to obtain the lowest and the highest level. */
+const BEST_CASE = { weatherCode: 0, rainMm: 0, capeJPerKg: 0, freezingLevelM: Infinity };
+const WORST_CASE = {
+  weatherCode: MIN_THUNDERSTORM_CODE,
+  rainMm: Infinity,
+  capeJPerKg: Infinity,
+  freezingLevelM: 0,
+};
+
+type Defaults = typeof BEST_CASE;
+
+function getCodeLevel(weatherCode: number): Level {
+  if (weatherCode === HEAVY_HAIL_CODE) return 3;
+  if (weatherCode === HAIL_CODE) return 2;
+  return weatherCode >= MIN_THUNDERSTORM_CODE ? 1 : 0;
+}
+
+function getHourLevel(hour: WeatherHour, defaults: Defaults): Level {
+  const codeLevel = getCodeLevel(hour.weatherCode ?? defaults.weatherCode);
+  const isStorm = codeLevel > 0 || (getNumericRainMm(hour) ?? defaults.rainMm) >= MIN_STORM_RAIN_MM;
+  if (!isStorm) return 0;
+  const stormRule = STORM_RULES.find(
+    rule =>
+      (hour.capeJPerKg ?? defaults.capeJPerKg) >= rule.minCapeJPerKg &&
+      (hour.freezingLevelM ?? defaults.freezingLevelM) <= rule.maxFreezingLevelM
+  );
+  return getHigherLevel(codeLevel, stormRule?.level ?? 0);
+}
+
+export function getHailLevel(timeline: Timeline, day: WeatherDay, defaults = BEST_CASE): Level {
+  const level = day.hours.map(hour => getHourLevel(hour, defaults)).reduce(getHigherLevel);
+  const isPredictable = timeline.forecastDays.indexOf(day) < PREDICTABLE_DAY_COUNT;
+  return isPredictable || level === 0 ? level : 1;
+}
+
+export function assessHail(timeline: Timeline, day: WeatherDay): HazardAssessment {
+  const level = getHailLevel(timeline, day);
+  return {
+    level,
+    isLowerBound: getHailLevel(timeline, day, WORST_CASE) > level,
+    variant: 'hail',
+    values: {},
+    interval: findHazardInterval(day.hours, level, hour => getHourLevel(hour, BEST_CASE)),
+  };
+}

@@ -1,0 +1,86 @@
+import type { Level } from '@rugiada/contract';
+import { clamp, round, sumBy } from 'es-toolkit';
+
+import {
+  calculateBuildupIndex,
+  calculateFireWeatherIndex,
+  calculateInitialSpreadIndex,
+  type FireWeather,
+  INITIAL_MOISTURE_CODES,
+  updateMoistureCodes,
+} from './fireWeatherIndex';
+import {
+  getThresholdLevel,
+  type HazardAssessment,
+  type LevelThresholds,
+  WET_SCENARIO_HOURLY_RAIN_MM,
+} from './hazardAssessment';
+import { getMonth } from '../../calendar';
+import { listTrailingHours, type Timeline, type WeatherDay } from '../weather/timeline';
+
+/** The moderate, high and very high classes of the European Forest Fire Information System. */
+const INDEX_THRESHOLDS: LevelThresholds = [11.2, 21.3, 38];
+
+/** Noon in Central European Time. */
+const OBSERVATION_TIME_UTC = '11:00Z';
+
+/** The values that replace missing inputs, to obtain the lowest and the highest level. Assumed. */
+const WET_SCENARIO = {
+  temperatureC: 5,
+  humidityPct: 100,
+  windSpeedKmh: 0,
+  hourlyRainMm: WET_SCENARIO_HOURLY_RAIN_MM,
+};
+const DRY_SCENARIO = { temperatureC: 35, humidityPct: 20, windSpeedKmh: 30, hourlyRainMm: 0 };
+
+type Defaults = typeof WET_SCENARIO;
+
+/** Returns the assessment of each forecast day. */
+export function assessWildfire(timeline: Timeline): (HazardAssessment | null)[] {
+  const wetIndices = simulateForecastIndices(timeline, WET_SCENARIO);
+  const dryIndices = simulateForecastIndices(timeline, DRY_SCENARIO);
+  return wetIndices.map((fireWeatherIndex, dayOffset) => {
+    if (!timeline.forecastDays[dayOffset]?.hasWeather) return null;
+    const level = getWildfireLevel(fireWeatherIndex);
+    return {
+      level,
+      isLowerBound: getWildfireLevel(dryIndices[dayOffset] ?? Infinity) > level,
+      variant: 'wildfire',
+      values: { fireWeatherIndex },
+    };
+  });
+}
+
+function getWildfireLevel(fireWeatherIndex: number): Level {
+  return getThresholdLevel(INDEX_THRESHOLDS, threshold => fireWeatherIndex >= threshold);
+}
+
+/** The moisture codes restart on 1 January. */
+function simulateForecastIndices(timeline: Timeline, defaults: Defaults): number[] {
+  const indices: number[] = [];
+  let codes = INITIAL_MOISTURE_CODES;
+  for (const day of timeline.days) {
+    const weather = getFireWeather(timeline, day, defaults);
+    codes = updateMoistureCodes(
+      day.date.endsWith('-01-01') ? INITIAL_MOISTURE_CODES : codes,
+      weather
+    );
+    if (timeline.forecastDays.includes(day)) {
+      const spreadIndex = calculateInitialSpreadIndex(codes, weather.windSpeedKmh);
+      indices.push(round(calculateFireWeatherIndex(spreadIndex, calculateBuildupIndex(codes)), 1));
+    }
+  }
+  return indices;
+}
+
+function getFireWeather(timeline: Timeline, { date }: WeatherDay, defaults: Defaults): FireWeather {
+  const hours = listTrailingHours(timeline, Date.parse(`${date}T${OBSERVATION_TIME_UTC}`), 24);
+  const noon = hours.at(-1);
+  return {
+    month: getMonth(date),
+    temperatureC: noon?.temperatureC ?? defaults.temperatureC,
+    humidityPct: clamp(noon?.relativeHumidityPct ?? defaults.humidityPct, 0, 100),
+    windSpeedKmh: noon?.windSpeedKmh ?? defaults.windSpeedKmh,
+    rainMm: sumBy(hours, hour => hour.precipitationMm ?? defaults.hourlyRainMm),
+  };
+}

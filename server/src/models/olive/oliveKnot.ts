@@ -1,0 +1,141 @@
+import { type Level, MAX_SCORE, MIN_ACTION_LEVEL } from '@rugiada/contract';
+import { maxBy } from 'es-toolkit';
+
+import { type AnnualPeriod, isInAnnualPeriod } from '../../calendar';
+import type { RiskReason } from '../../locales/messageKeys';
+import { type Curve, interpolateCurve } from '../interpolate';
+import {
+  createMinimumFactor,
+  MIN_HIGH_SCORE,
+  PROTECTION_LOOKAHEAD_DAYS,
+  type RiskAssessment,
+  type RiskModel,
+} from '../riskModel';
+import { averageKnownValues, sumKnownRainMm } from '../weather/hourlySeries';
+import { listTrailingDays, type Timeline, type WeatherDay } from '../weather/timeline';
+
+export const BARK_DAMAGE_TEMPERATURE_C = -4;
+export const SEVERE_BARK_DAMAGE_TEMPERATURE_C = -7;
+const WOUND_HEALING_DAYS = 14;
+
+const RAIN_DAY_COUNT = 2;
+const RAIN_FACTOR_BY_MM: Curve = [
+  [0, 0.15],
+  [1, 0.5],
+  [10, 1],
+];
+const TEMPERATURE_FACTOR_BY_MEAN: Curve = [
+  [0, 0.6],
+  [20, 1],
+  [25, 1],
+  [35, 0.3],
+];
+
+/** The thresholds shown to the grower. */
+const MIN_DISPERSAL_RAIN_MM = 1;
+const MIN_WOUND_PCT = 25;
+
+interface Wound {
+  woundFactor: number;
+  reason: RiskReason;
+}
+
+interface WeatherWound extends Wound {
+  dayIndex: number;
+}
+
+const BASELINE_WOUND: Wound = { woundFactor: 0.1, reason: 'knotFewWounds' };
+const SEASONAL_WOUNDS: readonly (Wound & { period: AnnualPeriod })[] = [
+  { period: ['02-01', '04-30'], woundFactor: 0.45, reason: 'knotPruningWounds' },
+  { period: ['05-01', '06-30'], woundFactor: 0.35, reason: 'knotLeafScars' },
+  { period: ['10-15', '11-30'], woundFactor: 0.45, reason: 'knotHarvestWounds' },
+];
+
+/**
+ * Olive knot (Pseudomonas savastanoi): 100 × wound factor × rain factor × temperature factor.
+ * No quantitative model was found in the literature, so every value is assumed.
+ */
+export function createOliveKnotModel(
+  timeline: Timeline,
+  getHailLevel: (day: WeatherDay) => Level
+): RiskModel {
+  const weatherWounds = timeline.days
+    .map(day => findWeatherWound(day, getHailLevel(day)))
+    .filter(wound => wound !== null);
+  const assessDay = (day: WeatherDay): RiskAssessment =>
+    assessInfection(timeline, day, findLargestWound(weatherWounds, day));
+  return {
+    lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
+    infectionDates: timeline.days
+      .filter(day => sumRecentRainMm(timeline, day) > 0 && assessDay(day).score >= MIN_HIGH_SCORE)
+      .map(day => day.date),
+    assessDay,
+  };
+}
+
+function findWeatherWound(
+  { index: dayIndex, hours, temperature }: WeatherDay,
+  hailLevel: Level
+): WeatherWound | null {
+  const minC = temperature?.minC ?? Math.min(...hours.map(hour => hour.temperatureC ?? Infinity));
+  if (minC <= SEVERE_BARK_DAMAGE_TEMPERATURE_C) {
+    return { dayIndex, woundFactor: 1, reason: 'knotFrostWounds' };
+  }
+  if (minC <= BARK_DAMAGE_TEMPERATURE_C) {
+    return { dayIndex, woundFactor: 0.6, reason: 'knotFrostWounds' };
+  }
+  return hailLevel >= MIN_ACTION_LEVEL
+    ? { dayIndex, woundFactor: 0.6, reason: 'knotHailWounds' }
+    : null;
+}
+
+function findLargestWound(weatherWounds: readonly WeatherWound[], day: WeatherDay): Wound {
+  const seasonalWound =
+    SEASONAL_WOUNDS.find(({ period }) => isInAnnualPeriod(day.date, period)) ?? BASELINE_WOUND;
+  const healingWounds = weatherWounds
+    .filter(({ dayIndex }) => dayIndex <= day.index && day.index - dayIndex < WOUND_HEALING_DAYS)
+    .map(({ dayIndex, woundFactor, reason }) => ({
+      woundFactor: woundFactor * (1 - (day.index - dayIndex) / WOUND_HEALING_DAYS),
+      reason,
+    }));
+  return maxBy([seasonalWound, ...healingWounds], wound => wound.woundFactor);
+}
+
+function sumRecentRainMm(timeline: Timeline, day: WeatherDay): number {
+  return sumKnownRainMm(
+    listTrailingDays(timeline, day, RAIN_DAY_COUNT).map(({ knownRainMm }) => knownRainMm)
+  );
+}
+
+function assessInfection(
+  timeline: Timeline,
+  day: WeatherDay,
+  { woundFactor, reason }: Wound
+): RiskAssessment {
+  const rainMm = sumRecentRainMm(timeline, day);
+  const rainFactor = interpolateCurve(RAIN_FACTOR_BY_MM, rainMm);
+  const meanC =
+    day.temperature?.meanC ?? averageKnownValues(day.hours.map(hour => hour.temperatureC));
+  const potentialScore =
+    meanC === null ? 0 : MAX_SCORE * interpolateCurve(TEMPERATURE_FACTOR_BY_MEAN, meanC);
+
+  const healingDays = listTrailingDays(timeline, day, WOUND_HEALING_DAYS);
+  const areWoundsKnown = healingDays.every(({ temperature }) => temperature !== null);
+  const isRainKnown = healingDays
+    .slice(-RAIN_DAY_COUNT)
+    .every(({ missingRainHourCount }) => missingRainHourCount === 0);
+  return {
+    score: potentialScore * woundFactor * rainFactor,
+    upperBoundScore:
+      potentialScore * (areWoundsKnown ? woundFactor : 1) * (isRainKnown ? rainFactor : 1),
+    reasons: [reason, rainMm >= MIN_DISPERSAL_RAIN_MM ? 'knotRain' : 'knotDry'],
+    factors: [
+      createMinimumFactor(
+        'rain48Hours',
+        isRainKnown || rainMm > 0 ? rainMm : null,
+        MIN_DISPERSAL_RAIN_MM
+      ),
+      createMinimumFactor('openWounds', 100 * woundFactor, MIN_WOUND_PCT),
+    ],
+  };
+}

@@ -1,0 +1,89 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { isNotNil, mean, round, sumBy } from 'es-toolkit';
+
+import { createEmptyWeatherHour, type WeatherHour } from '../../weather/weatherHour';
+import { type Curve, interpolateCurve } from '../interpolate';
+
+/** Variables that change slowly are known across a gap of this length. Rain and gusts never are. */
+export const MAX_BRIDGED_GAP_HOURS = 2;
+
+/** Returns one entry for each hour that ends after `startMs` and up to `endMs`. */
+export function createHourlySeries(
+  hours: readonly WeatherHour[],
+  startMs: number,
+  endMs: number
+): WeatherHour[] {
+  const series: WeatherHour[] = [];
+  const getNextTimeMs = (): number => startMs + (series.length + 1) * millisecondsInHour;
+  const padSeriesUntil = (timeMs: number): void => {
+    while (getNextTimeMs() < timeMs) series.push(createEmptyWeatherHour(getNextTimeMs()));
+  };
+  for (const hour of hours) {
+    if (hour.timeMs > endMs) break;
+    padSeriesUntil(hour.timeMs);
+    if (hour.timeMs === getNextTimeMs()) series.push(hour);
+  }
+  padSeriesUntil(endMs + millisecondsInHour);
+
+  fillShortGaps(series, 'temperatureC');
+  fillShortGaps(series, 'relativeHumidityPct');
+  return series;
+}
+
+function fillShortGaps(
+  series: WeatherHour[],
+  variable: 'temperatureC' | 'relativeHumidityPct'
+): void {
+  let previousValue: number | null = null;
+  let gapStartIndex = 0;
+  series.forEach((hour, index) => {
+    const value = hour[variable];
+    if (value === null) return;
+    const gapLength = index - gapStartIndex;
+    if (previousValue !== null && gapLength > 0 && gapLength <= MAX_BRIDGED_GAP_HOURS) {
+      const curve: Curve = [
+        [-1, previousValue],
+        [gapLength, value],
+      ];
+      const filledHours = series
+        .slice(gapStartIndex, index)
+        .map((gapHour, offset) => ({ ...gapHour, [variable]: interpolateCurve(curve, offset) }));
+      series.splice(gapStartIndex, gapLength, ...filledHours);
+    }
+    previousValue = value;
+    gapStartIndex = index + 1;
+  });
+}
+
+/** The AI model's 6 h step smooths minima, so the colder of the two models counts. */
+export function getLowestTemperatureC(hour: WeatherHour): number | null {
+  if (hour.source !== 'ai' || hour.numericTemperatureC === null) return hour.temperatureC;
+  return Math.min(hour.temperatureC ?? Infinity, hour.numericTemperatureC);
+}
+
+/** The AI model spreads rain over 6 h, so rules that depend on its timing use the numeric model. */
+export function getNumericRainMm(hour: WeatherHour): number | null {
+  return hour.source === 'ai' ? hour.numericPrecipitationMm : hour.precipitationMm;
+}
+
+/** Rounds the total, because a floating-point sum such as 10 × 0.1 falls below its threshold. */
+export function sumKnownRainMm(amountsMm: readonly (number | null)[]): number {
+  return round(
+    sumBy(amountsMm, amountMm => amountMm ?? 0),
+    2
+  );
+}
+
+export function averageKnownValues(values: readonly (number | null | undefined)[]): number | null {
+  const knownValues = values.filter(isNotNil);
+  return knownValues.length > 0 ? mean(knownValues) : null;
+}
+
+export function findMaxKnownValue(values: readonly (number | null)[]): number | null {
+  const knownValues = values.filter(isNotNil);
+  return knownValues.length > 0 ? Math.max(...knownValues) : null;
+}
+
+export function hasAllValues(values: readonly (number | null)[]): values is number[] {
+  return !values.includes(null);
+}

@@ -1,0 +1,136 @@
+import { FORECAST_DAY_COUNT } from '@rugiada/contract';
+import { millisecondsInHour } from 'date-fns/constants';
+import { mean } from 'es-toolkit';
+
+import {
+  createHourlySeries,
+  getLowestTemperatureC,
+  hasAllValues,
+  sumKnownRainMm,
+} from './hourlySeries';
+import {
+  addCalendarDays,
+  getLocalTimeMs,
+  getYear,
+  listDates,
+  type LocalDate,
+} from '../../calendar';
+import type { WeatherHour } from '../../weather/weatherHour';
+
+export interface TimeInterval {
+  startMs: number;
+  endMs: number;
+}
+
+interface DailyTemperature {
+  minC: number;
+  maxC: number;
+  /** (minC + maxC) / 2 */
+  meanC: number;
+}
+
+/** A local day: the 23, 24 or 25 hours that end from 01:00 to 24:00. */
+export interface WeatherDay extends TimeInterval {
+  /** Index in `Timeline.days`. */
+  index: number;
+  date: LocalDate;
+  hours: WeatherHour[];
+  /** Null unless every hour has a value, like `meanHumidityPct`. */
+  temperature: DailyTemperature | null;
+  meanHumidityPct: number | null;
+  /** A lower bound of the day's rain, unless `missingRainHourCount` is 0. */
+  knownRainMm: number;
+  missingRainHourCount: number;
+  /** True when at least one hour has a temperature. */
+  hasWeather: boolean;
+  /** True when every hour has temperature, humidity and rain. */
+  isComplete: boolean;
+}
+
+/** The weather of one bulletin, aggregated once and shared by all models and varieties. */
+export interface Timeline {
+  startMs: number;
+  /** Consecutive hours. An hour without data has null values. */
+  hours: WeatherHour[];
+  /** Consecutive days, from 1 December of the previous year to the last forecast day. */
+  days: WeatherDay[];
+  /** The last 14 of `days`, from the bulletin's date. */
+  forecastDays: WeatherDay[];
+}
+
+export function createTimeline(inputHours: readonly WeatherHour[], validDate: LocalDate): Timeline {
+  const firstDate = `${getYear(validDate) - 1}-12-01`;
+  const lastDate = addCalendarDays(validDate, FORECAST_DAY_COUNT - 1);
+  const startMs = getLocalTimeMs(firstDate, 0);
+  const hours = createHourlySeries(inputHours, startMs, getLocalTimeMs(lastDate, 24));
+
+  const days: WeatherDay[] = [];
+  for (const date of listDates(firstDate, lastDate)) {
+    const interval = { startMs: days.at(-1)?.endMs ?? startMs, endMs: getLocalTimeMs(date, 24) };
+    days.push(aggregateDay(days.length, date, interval, sliceHours({ startMs, hours }, interval)));
+  }
+  return { startMs, hours, days, forecastDays: days.slice(-FORECAST_DAY_COUNT) };
+}
+
+function aggregateDay(
+  index: number,
+  date: LocalDate,
+  { startMs, endMs }: TimeInterval,
+  hours: WeatherHour[]
+): WeatherDay {
+  const temperature = aggregateTemperature(hours);
+  const humiditiesPct = hours.map(hour => hour.relativeHumidityPct);
+  const meanHumidityPct = hasAllValues(humiditiesPct) ? mean(humiditiesPct) : null;
+  const rainAmountsMm = hours.map(hour => hour.precipitationMm);
+  const missingRainHourCount = rainAmountsMm.filter(amountMm => amountMm === null).length;
+  return {
+    index,
+    date,
+    startMs,
+    endMs,
+    hours,
+    temperature,
+    meanHumidityPct,
+    knownRainMm: sumKnownRainMm(rainAmountsMm),
+    missingRainHourCount,
+    hasWeather: hours.some(hour => hour.temperatureC !== null),
+    isComplete: temperature !== null && meanHumidityPct !== null && missingRainHourCount === 0,
+  };
+}
+
+function aggregateTemperature(hours: WeatherHour[]): DailyTemperature | null {
+  const temperaturesC = hours.map(hour => hour.temperatureC);
+  const lowestTemperaturesC = hours.map(getLowestTemperatureC);
+  if (!hasAllValues(temperaturesC) || !hasAllValues(lowestTemperaturesC)) return null;
+  const minC = Math.min(...lowestTemperaturesC);
+  const maxC = Math.max(...temperaturesC);
+  return { minC, maxC, meanC: (minC + maxC) / 2 };
+}
+
+/** Returns the entries of an hourly series whose hour ends within (startMs, endMs]. */
+export function sliceHours<Entry>(
+  series: { startMs: number; hours: readonly Entry[] },
+  { startMs, endMs }: TimeInterval
+): Entry[] {
+  const getIndex = (timeMs: number): number =>
+    Math.max(0, (timeMs - series.startMs) / millisecondsInHour);
+  return series.hours.slice(getIndex(startMs), getIndex(endMs));
+}
+
+/** Returns the `hourCount` hours that end at `endMs`. */
+export function listTrailingHours(
+  timeline: Timeline,
+  endMs: number,
+  hourCount: number
+): WeatherHour[] {
+  return sliceHours(timeline, { startMs: endMs - hourCount * millisecondsInHour, endMs });
+}
+
+/** Returns the `dayCount` days that end with `lastDay`. */
+export function listTrailingDays(
+  timeline: Timeline,
+  lastDay: WeatherDay,
+  dayCount: number
+): WeatherDay[] {
+  return timeline.days.slice(Math.max(0, lastDay.index + 1 - dayCount), lastDay.index + 1);
+}
