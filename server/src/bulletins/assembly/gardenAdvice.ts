@@ -1,0 +1,44 @@
+import type { GardenItem } from '@rugiada/contract';
+
+import type { AssemblyContext } from './context';
+import { getMonth } from '../../calendar';
+import { listProtectionMonths } from '../../models/garden/protectionMonths';
+import { findSafePlantingDate } from '../../models/garden/safePlanting';
+import { type Vegetable, VEGETABLES } from '../../models/garden/vegetableCalendar';
+import { findColdestImminentNight } from '../../models/weather/nights';
+
+export function listGardenItems(context: AssemblyContext): GardenItem[] {
+  return VEGETABLES.flatMap(vegetable => listVegetableItems(context, vegetable));
+}
+
+function listVegetableItems(context: AssemblyContext, vegetable: Vegetable): GardenItem[] {
+  const { validDate, upcomingNights, districtCell, translator } = context;
+  const { cropId, landrace, frostClass } = vegetable;
+  const cropName = translator.translate(`gardenCrops.${cropId}`);
+  const currentMonth = getMonth(validDate);
+  const forecastMinimumC = findColdestImminentNight(upcomingNights)?.minTemperatureC ?? Infinity;
+  const safeDate = findSafePlantingDate(
+    frostClass,
+    upcomingNights,
+    validDate,
+    districtCell?.lastFrostMonthDay
+  );
+
+  const listItems = (
+    months: number[],
+    action: GardenItem['action'],
+    sowingMethod: GardenItem['sowingMethod']
+  ): GardenItem[] => {
+    const isOutdoorPlanting = action === 'transplant' || sowingMethod === 'open_ground';
+    return months.map(month => {
+      const safeFrom = isOutdoorPlanting && month === currentMonth ? safeDate : null;
+      return { cropId, cropName, landrace, frostClass, action, sowingMethod, safeFrom, month };
+    });
+  };
+  return [
+    ...listItems(vegetable.seedbedMonths, 'sow', 'seedbed'),
+    ...listItems(vegetable.openGroundMonths, 'sow', 'open_ground'),
+    ...listItems(vegetable.transplantMonths, 'transplant', null),
+    ...listItems(listProtectionMonths(vegetable, currentMonth, forecastMinimumC), 'protect', null),
+  ];
+}
