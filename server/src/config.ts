@@ -4,6 +4,8 @@ import { z } from 'zod';
 
 import { UsageError } from './errors';
 
+export const DEFAULT_PORT = 3000;
+
 type Environment = Record<string, string | undefined>;
 
 const baseUrlSchema = z
@@ -21,7 +23,7 @@ const positiveIntegerSchema = z.coerce
   .int()
   .positive();
 
-export const portSchema = z.coerce
+const portSchema = z.coerce
   .number({ error: 'must be an integer between 0 and 65535' })
   .int()
   .min(0)
@@ -34,7 +36,7 @@ const configSchema = z.object({
     error: 'must be a URL such as postgres://user:password@localhost:5432/rugiada',
   }),
   HOST: z.string().default('127.0.0.1'),
-  PORT: portSchema.default(3000),
+  PORT: portSchema.default(DEFAULT_PORT),
   TRUSTED_PROXIES: z
     .string()
     .transform(list => list.split(',').map(address => address.trim()))

@@ -1,6 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { noop } from 'es-toolkit';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
+import { UsageError } from '../errors';
+import { formatConnectionFailure } from './connectionFailure';
 import type { ReportTables } from '../reports/tables';
 import type { StationTables } from '../stations/tables';
 import type { WeatherTables } from '../weather/tables';
@@ -9,6 +12,7 @@ import type { WeatherTables } from '../weather/tables';
 export type Database = Kysely<WeatherTables & ReportTables & StationTables>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // By default pg returns DATE as a Date at the process's local midnight, and counts as strings.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
@@ -18,11 +22,27 @@ export function connectDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
-  // An unhandled `error` event would end the process. The pool replaces the lost connection.
-  pool.on('error', error => console.error(`PostgreSQL connection lost: ${error.message}`));
+  // A lost connection emits `error`, which would end the process. Its query rejects as well, and
+  // the pool replaces it, so the event needs no handling.
+  pool.on('error', noop);
+  pool.on('connect', client => client.on('error', noop));
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+/** Connects at once, and rejects with a UsageError that names the address and the fix. */
+export async function openDatabase(databaseUrl: string): Promise<Database> {
+  const database = connectDatabase(databaseUrl);
+  try {
+    await sql`select 1`.execute(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw new UsageError(formatConnectionFailure(databaseUrl, error));
+  }
 }
