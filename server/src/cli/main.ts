@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { UsageError } from '../errors';
+import { exitWithError } from '../errors';
 import { createBacktestCommand } from './backtestCommand';
 import { createBulletinCommand } from './bulletinCommand';
 import { createReportsCommand } from './reportsCommand';
@@ -15,7 +15,4 @@ new Command('rugiada')
   .addCommand(createReportsCommand())
   .addCommand(createStationsCommand())
   .parseAsync()
-  .catch((error: unknown) => {
-    console.error(error instanceof UsageError ? `error: ${error.message}` : error);
-    process.exitCode = 1;
-  });
+  .catch(exitWithError);

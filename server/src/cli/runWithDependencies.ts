@@ -1,6 +1,6 @@
 import { systemClock } from '../clock';
-import { parseConfig } from '../config';
-import { connectDatabase } from '../database/connection';
+import { loadEnvironment, parseConfig } from '../config';
+import { openDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
 import type { ServerDependencies } from '../http/routePlugin';
 
@@ -8,8 +8,8 @@ import type { ServerDependencies } from '../http/routePlugin';
 export async function runWithDependencies(
   action: (dependencies: ServerDependencies) => Promise<void>
 ): Promise<void> {
-  const config = parseConfig(process.env);
-  const database = connectDatabase(config.DATABASE_URL);
+  const config = parseConfig(loadEnvironment());
+  const database = await openDatabase(config.DATABASE_URL);
   try {
     await migrateDatabase(database);
     await action({ config, database, clock: systemClock });

@@ -1,4 +1,9 @@
-import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
+import {
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { type DestinationStream, pino } from 'pino';
 
 import type { Config } from '../config';
@@ -35,14 +40,23 @@ export function createLogger(config: Config, destination?: DestinationStream): F
   );
 }
 
+function formatRoute(request: FastifyRequest): string {
+  return `${request.method} ${request.routeOptions.url ?? '(unknown)'}`;
+}
+
 /** Logs the route pattern, never the URL, which holds positions, report ids and station tokens. */
-export async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  request.log.info(
-    {
-      route: `${request.method} ${request.routeOptions.url ?? '(unknown)'}`,
-      status: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime),
-    },
-    'Request completed'
-  );
+export class AnonymousLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true });
+  }
+
+  override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const durationMs = Math.round(reply.elapsedTime);
+    const route = formatRoute(request);
+    request.log.info({ route, status: reply.statusCode, durationMs }, 'Request completed');
+  }
+
+  override headersAlreadySent(_error: unknown, request: FastifyRequest): void {
+    request.log.warn({ route: formatRoute(request) }, 'Reply was already sent');
+  }
 }

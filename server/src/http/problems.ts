@@ -4,7 +4,10 @@ import type { Problem } from '@rugiada/contract';
 import { get, truncate } from 'es-toolkit/compat';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isDatabaseUnavailableError } from '../database/availability';
+
 const MAX_ECHOED_VALUE_LENGTH = 60;
+const DATABASE_RETRY_AFTER_SECONDS = 10;
 
 /** An error whose message is safe to send to the client. */
 export class HttpError extends Error {
@@ -43,7 +46,7 @@ function formatClientError(error: FastifyError, request: FastifyRequest): string
     .join('; ');
 }
 
-export function sendProblem(reply: FastifyReply, status: number, detail: string): FastifyReply {
+function sendProblem(reply: FastifyReply, status: number, detail: string): FastifyReply {
   const problem: Problem = { title: STATUS_CODES[status] ?? 'Error', status, detail };
   return reply.code(status).type('application/problem+json').send(JSON.stringify(problem));
 }
@@ -62,6 +65,15 @@ export function handleError(
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return sendProblem(reply, error.statusCode, formatClientError(error, request));
   }
-  request.log.error(error, 'Request failed');
+  if (isDatabaseUnavailableError(error)) {
+    request.log.warn({ code: error.code }, 'PostgreSQL is unavailable');
+    reply.header('retry-after', DATABASE_RETRY_AFTER_SECONDS);
+    return sendProblem(reply, 503, 'The database is unavailable');
+  }
+  request.log.error({ err: error }, 'Request failed');
   return sendProblem(reply, 500, 'The server failed to process the request');
+}
+
+export function handleUnknownRoute(request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  return sendProblem(reply, 404, `No ${request.method} route matches this path; see /openapi.json`);
 }
