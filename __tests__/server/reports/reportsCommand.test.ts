@@ -54,7 +54,7 @@ describe('reports delete', () => {
 
   it.each([
     ['unknown', UNKNOWN_ID, `no report has the id ${UNKNOWN_ID}; nothing was deleted`],
-    ['not a UUID', 'abc', 'Expected a UUID'],
+    ['not a UUID', 'abc', 'must be a UUID'],
   ])('deletes nothing when one id is %s', async (_description, invalidId, expectedMessage) => {
     const result = await runReportsCommand('delete', PUBLIC_ID, invalidId);
 

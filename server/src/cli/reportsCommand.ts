@@ -1,15 +1,25 @@
-import Table from 'cli-table3';
-import { Command, InvalidArgumentError } from 'commander';
+import { Command } from 'commander';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { UsageError } from '../errors';
-import { parseDateArgument } from './options';
+import { createArgumentParser, parseDateArgument } from './options';
 import { runWithDependencies } from './runWithDependencies';
 import { deleteReportsByPublicId } from '../reports/deletion';
 import { exportReports } from '../reports/export';
 import type { ReportPeriod } from '../reports/periodQuery';
 import { summarizeReports, type SummaryRow } from '../reports/summary';
+
+const SUMMARY_COLUMNS = [
+  { title: 'Week of', width: 10 },
+  { title: 'Municipality', width: 30 },
+  { title: 'Crop', width: 6 },
+  { title: 'Observation', width: 15 },
+  { title: 'Reports', width: 7 },
+  { title: 'Max severity', width: 12 },
+];
+
+const parseReportId = createArgumentParser(z.guid({ error: 'must be a UUID' }).toLowerCase());
 
 function validatePeriod({ from, to }: ReportPeriod): void {
   if (from && to && from > to) {
@@ -24,25 +34,26 @@ function createPeriodCommand(name: string): Command {
     .hook('preAction', command => validatePeriod(command.opts()));
 }
 
+function formatSummaryLine(cells: (string | number)[]): string {
+  return SUMMARY_COLUMNS.map(({ width }, index) => String(cells[index]).padEnd(width))
+    .join('  ')
+    .trimEnd();
+}
+
+/** Uses fixed column widths, because cli-table3 is too slow for tens of thousands of rows. */
 function formatSummary(rows: SummaryRow[]): string {
-  if (rows.length === 0) {
-    return 'No reports in this period.';
-  }
-  const table = new Table({
-    head: ['Week of', 'Municipality', 'Crop', 'Observation', 'Reports', 'Max severity'],
-    style: { compact: true, head: [], border: [] },
-  });
-  for (const row of rows) {
-    table.push([
+  const header = formatSummaryLine(SUMMARY_COLUMNS.map(column => column.title));
+  const lines = rows.map(row =>
+    formatSummaryLine([
       row.weekStartDate,
       row.municipality ?? '(outside the district)',
       row.crop,
       row.suspectedRiskCode ?? row.category,
       row.reportCount,
       row.maxSeverity,
-    ]);
-  }
-  return `${table.toString()}\nReports: ${sumBy(rows, row => row.reportCount)}`;
+    ])
+  );
+  return [header, ...lines, `Total reports: ${sumBy(rows, row => row.reportCount)}`].join('\n');
 }
 
 function createSummarizeCommand(): Command {
@@ -71,11 +82,8 @@ function createExportCommand(): Command {
     );
 }
 
-function appendReportId(value: string, previousIds: string[] = []): string[] {
-  if (!z.guid().safeParse(value).success) {
-    throw new InvalidArgumentError('Expected a UUID from the id column of an export.');
-  }
-  return [...previousIds, value.toLowerCase()];
+function appendReportId(text: string, previousIds: string[] = []): string[] {
+  return [...previousIds, parseReportId(text)];
 }
 
 function createDeleteCommand(): Command {
