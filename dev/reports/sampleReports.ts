@@ -8,7 +8,7 @@ import {
   type ReportContent,
   roundPosition,
 } from '@rugiada/contract';
-import { addCalendarDays, getLocalDate, type LocalDate } from '@rugiada/server/calendar';
+import { addCalendarDays, getLocalDate, getMonth, type LocalDate } from '@rugiada/server/calendar';
 import type { Database } from '@rugiada/server/database/connection';
 import type { ReportRow } from '@rugiada/server/reports/tables';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
@@ -75,8 +75,9 @@ function pickRandomItem<Item>(items: readonly Item[], random: () => number): Ite
 function createSampleReport(cellId: string, date: LocalDate): ReportRow {
   const seed = `${cellId}:${date}`;
   const random = seedrandom(seed);
-  const month = new Date(date).getUTCMonth() + 1;
-  const observations = SEASONAL_OBSERVATIONS.filter(({ months }) => months.includes(month));
+  const observations = SEASONAL_OBSERVATIONS.filter(({ months }) =>
+    months.includes(getMonth(date))
+  );
   const { category, crop, suspectedRiskCode } = pickRandomItem(observations, random);
   const hourUtc = FIRST_DAYLIGHT_HOUR_UTC + random() * DAYLIGHT_HOUR_COUNT;
   const center = getCellCenter(cellId);

@@ -1,12 +1,10 @@
 import { createHash } from 'node:crypto';
 
-import { tz } from '@date-fns/tz';
 import { MAX_REPORTS_PER_DAY } from '@rugiada/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { endOfDay } from 'date-fns/endOfDay';
 import { sql } from 'kysely';
 
-import { DISTRICT_TIME_ZONE, getLocalDate, type LocalDate } from '../calendar';
+import { getLocalDate, getLocalTimeMs, type LocalDate } from '../calendar';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/problems';
 
@@ -21,8 +19,8 @@ function hashInstallId(installId: string, date: LocalDate): Buffer {
 }
 
 function getSecondsUntilMidnight(currentTime: Date): number {
-  const endTime = endOfDay(currentTime, { in: tz(DISTRICT_TIME_ZONE) });
-  return differenceInSeconds(endTime, currentTime, { roundingMethod: 'ceil' });
+  const midnightMs = getLocalTimeMs(getLocalDate(currentTime), 24);
+  return differenceInSeconds(midnightMs, currentTime, { roundingMethod: 'ceil' });
 }
 
 /** Counts one report for `installId`, and throws a 429 above the daily limit. */

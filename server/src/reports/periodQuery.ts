@@ -1,6 +1,6 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
-import { addCalendarDays, DISTRICT_TIME_ZONE, type LocalDate } from '../calendar';
+import { getLocalTimeMs, type LocalDate } from '../calendar';
 import type { ReportTables } from './tables';
 import type { Database } from '../database/connection';
 
@@ -10,20 +10,16 @@ export interface ReportPeriod {
   to?: LocalDate;
 }
 
-function getStartOfDay(date: LocalDate): RawBuilder<Date> {
-  return sql`${date}::timestamp at time zone ${DISTRICT_TIME_ZONE}`;
-}
-
 export function selectReportsInPeriod(
   database: Database,
   { from, to }: ReportPeriod
 ): SelectQueryBuilder<ReportTables, 'reports', object> {
   let query = database.selectFrom('reports');
   if (from) {
-    query = query.where('observedAt', '>=', getStartOfDay(from));
+    query = query.where('observedAt', '>=', new Date(getLocalTimeMs(from, 0)));
   }
   if (to) {
-    query = query.where('observedAt', '<', getStartOfDay(addCalendarDays(to, 1)));
+    query = query.where('observedAt', '<', new Date(getLocalTimeMs(to, 24)));
   }
   return query;
 }
