@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 import { createTestApp } from './testApp';
+import { setUpTestClock } from './testClock';
 import { setUpTestDatabase } from './testDatabase';
 
 export const CURRENT_TIME = new Date('2027-05-11T10:00:00Z');
@@ -60,12 +61,11 @@ export function setUpReportDatabase() {
   });
 }
 
-/** Gives each test a new app whose clock reads `currentTime`, and shortcuts for the report routes. */
+/** Gives each test a new app at `CURRENT_TIME`, and shortcuts for the report routes. */
 export function setUpReportApp(environment = {}) {
   const context = Object.assign(setUpReportDatabase(), {
     app: undefined,
-    currentTime: CURRENT_TIME,
-    clock: { getCurrentTime: () => context.currentTime },
+    clock: setUpTestClock(CURRENT_TIME),
     postReport: payload => context.app.inject({ method: 'POST', url: '/reports', payload }),
     postReportWithPhoto: (submission, photo) => {
       const form = new FormData();
@@ -79,7 +79,6 @@ export function setUpReportApp(environment = {}) {
   });
 
   beforeEach(() => {
-    context.currentTime = CURRENT_TIME;
     context.app = createTestApp({ ...context, environment });
   });
   afterEach(() => context.app.close());

@@ -82,9 +82,9 @@ describe('the daily report limit', () => {
   it('stores a refused report when it is sent again after midnight in Italy', async () => {
     const submission = createSubmissionFixture();
     await postConcurrentReports(10);
-    context.currentTime = new Date('2027-05-11T23:59:59+02:00');
+    context.clock.setCurrentTime('2027-05-11T23:59:59+02:00');
     const refusal = await postReport(submission);
-    context.currentTime = new Date('2027-05-12T00:00:00+02:00');
+    context.clock.setCurrentTime('2027-05-12T00:00:00+02:00');
 
     await postReport(submission);
 
@@ -94,7 +94,7 @@ describe('the daily report limit', () => {
 
   it('stores only a date, a count and a hash that differs from day to day', async () => {
     await postReport(createSubmissionFixture());
-    context.currentTime = new Date('2027-05-12T10:00:00Z');
+    context.clock.setCurrentTime('2027-05-12T10:00:00Z');
     await postReport(createSubmissionFixture());
 
     const counters = await listRows('dailyReportCounts');
@@ -134,7 +134,7 @@ describe('the daily photo total, once reached', () => {
   });
 
   it('is reset on the next day', async () => {
-    context.currentTime = new Date('2027-05-12T10:00:00Z');
+    context.clock.setCurrentTime('2027-05-12T10:00:00Z');
 
     expect((await postReportWithPhoto(createSubmissionFixture(), photo)).statusCode).toBe(201);
   });

@@ -54,7 +54,7 @@ describe('a repeated POST /reports', () => {
 
   it('succeeds after observedAt has passed the age limit', async () => {
     await postReport(submission);
-    context.currentTime = new Date('2028-05-11T10:00:00Z');
+    context.clock.setCurrentTime('2028-05-11T10:00:00Z');
 
     expect((await postReport(submission)).statusCode).toBe(201);
   });
