@@ -1,0 +1,10 @@
+export const SCREEN_PADDING = 16;
+export const CARD_GAP = 14;
+export const CARD_PADDING = 16;
+export const CARD_RADIUS = 16;
+export const CONTROL_RADIUS = 12;
+export const PILL_RADIUS = 999;
+export const BUTTON_HEIGHT = 50;
+export const HEADER_HEIGHT = 58;
+export const MIN_TOUCH_SIZE = 44;
+export const CARD_SHADOW = '0 1px 4px rgba(15, 31, 53, 0.05)';
