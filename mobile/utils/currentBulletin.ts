@@ -1,0 +1,78 @@
+import {
+  type Bulletin,
+  getRiskLevel,
+  type HazardDay,
+  type Phenology,
+  type Risk,
+  type TreatmentWindow,
+} from '@rugiada/contract';
+import { millisecondsInDay } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
+import { partition } from 'es-toolkit';
+import type { TFunction } from 'i18next';
+
+import { countDaysBetween } from './dates';
+
+export function isBulletinStale(bulletin: Bulletin, currentTime: Date): boolean {
+  return currentTime.getTime() - Date.parse(bulletin.issuedAt) > millisecondsInDay;
+}
+
+export function hasWindowEnded(window: TreatmentWindow, currentTime: Date): boolean {
+  return setHours(parseISO(window.date), window.endHour) <= currentTime;
+}
+
+export function hasHazardEnded(hazard: HazardDay, currentTime: Date): boolean {
+  return hazard.endsAt !== null && new Date(hazard.endsAt) <= currentTime;
+}
+
+/** Moves a risk along its trend. Returns undefined when the trend has no score for that day. */
+function advanceRisk(risk: Risk, elapsedDayCount: number, t: TFunction): Risk | undefined {
+  if (elapsedDayCount <= 0) return risk;
+
+  const trend = risk.trend.map((_, index) => risk.trend[index + elapsedDayCount] ?? null);
+  const score = trend[0] ?? null;
+  if (score === null) return undefined;
+
+  const level = getRiskLevel(score);
+  if (level === risk.level) return { ...risk, score, trend };
+
+  // The server's text describes another level, and could say that nothing is needed.
+  return {
+    ...risk,
+    score,
+    trend,
+    level,
+    isInSeason: true,
+    isCopperAdvised: false,
+    headline: null,
+    shortAction: t('risk.outdated.shortAction'),
+    action: t('risk.outdated.action'),
+    explanation: t('risk.outdated.explanation'),
+  };
+}
+
+function updateBudbreakCountdown(phenology: Phenology, currentDate: string): Phenology {
+  if (phenology.stage !== 'dormant' || phenology.nextStageDate === null) return phenology;
+  const daysToBudbreak = Math.max(0, countDaysBetween(currentDate, phenology.nextStageDate));
+  return { ...phenology, daysToBudbreak };
+}
+
+/**
+ * Returns a cached bulletin as it applies on `currentDate`: `trend[0]` is that day,
+ * and earlier days are gone. That day's ended blocks and hazards remain.
+ */
+export function advanceBulletin(bulletin: Bulletin, currentDate: string, t: TFunction): Bulletin {
+  const elapsedDayCount = countDaysBetween(bulletin.validDate, currentDate);
+  const isCurrent = ({ date }: { date: string }): boolean => date >= currentDate;
+  const [forecast, elapsedDays] = partition(bulletin.forecast, isCurrent);
+  return {
+    ...bulletin,
+    forecast,
+    weatherHistory: [...bulletin.weatherHistory, ...elapsedDays],
+    hazards: bulletin.hazards.filter(isCurrent),
+    treatmentWindows: bulletin.treatmentWindows.filter(isCurrent),
+    risks: bulletin.risks.flatMap(risk => advanceRisk(risk, elapsedDayCount, t) ?? []),
+    phenology: bulletin.phenology.map(phenology => updateBudbreakCountdown(phenology, currentDate)),
+  };
+}
