@@ -1,0 +1,36 @@
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { CopperAdvice } from '@/utils/copperAdvice';
+import { formatCopperAdvice } from '@/utils/copperText';
+
+interface CopperAdviceTextProps {
+  advice: CopperAdvice | undefined;
+  uncuredInfectionDate: string | undefined;
+}
+
+export function CopperAdviceText({
+  advice,
+  uncuredInfectionDate,
+}: CopperAdviceTextProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const text = advice && formatCopperAdvice(advice, t, formatters);
+  return (
+    <>
+      {text && (
+        <AppText variant="row">{`${compact([text.title, text.detail]).join('. ')}.`}</AppText>
+      )}
+      {uncuredInfectionDate && (
+        <AppText>
+          {t('copper.uncuredInfection', {
+            day: formatters.formatDate(uncuredInfectionDate, 'EEEE d MMMM'),
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Bulletin, Variety } from '@rugiada/contract';
+
+import { useCurrentTime } from '@/contexts/CurrentTimeContext';
+import { useProfile } from '@/contexts/ProfileContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { listSelectedVarieties } from '@/services/profile.service';
+import {
+  type CopperAdvice,
+  findUncuredInfectionDate,
+  getCopperAdvice,
+  isCopperSeason,
+} from '@/utils/copperAdvice';
+import { calculateCopperProtection, type CopperProtection } from '@/utils/copperProtection';
+import { formatIsoDate } from '@/utils/dates';
+import { listHighestRisks } from '@/utils/risks';
+
+import { useStoredValue } from './useStoredValue';
+
+interface CopperState {
+  /** Newest first. */
+  treatmentDates: string[];
+  protection: CopperProtection;
+  isInSeason: boolean;
+  advice: CopperAdvice | undefined;
+  uncuredInfectionDate: string | undefined;
+}
+
+/** Evaluates the last treatment for one `variety`, or by default for the whole vineyard. */
+export function useCopperProtection(bulletin: Bulletin, variety?: Variety | null): CopperState {
+  const profile = useProfile();
+  const treatmentDates = useStoredValue(useServices().treatments.dates);
+  const currentTime = useCurrentTime();
+  const currentDate = formatIsoDate(currentTime);
+
+  const varieties = variety ? [variety] : listSelectedVarieties(profile, 'vine');
+  const phenology = bulletin.phenology.filter(entry => varieties.includes(entry.variety));
+  const treatmentDate = treatmentDates.find(date => date <= currentDate);
+  const protection = calculateCopperProtection({ treatmentDate, currentDate, bulletin, phenology });
+  const downyMildew = listHighestRisks(bulletin, 'vine', varieties).find(
+    ({ code }) => code === 'downy_mildew'
+  )?.risk;
+  const windows = bulletin.treatmentWindows;
+
+  return {
+    treatmentDates,
+    protection,
+    isInSeason: isCopperSeason(phenology),
+    advice:
+      downyMildew && getCopperAdvice({ protection, downyMildew, phenology, windows, currentTime }),
+    uncuredInfectionDate:
+      downyMildew && findUncuredInfectionDate(protection, downyMildew, currentDate),
+  };
+}

@@ -1,0 +1,52 @@
+import type { TreatmentWindow } from '@rugiada/contract';
+import type { TFunction } from 'i18next';
+
+import type { CopperAdvice } from './copperAdvice';
+import { addCalendarDays } from './dates';
+import type { Formatters } from './formatters';
+
+interface AdviceText {
+  /** Undefined without a recorded treatment, when the bulletin's own instruction applies. */
+  title?: string;
+  detail: string;
+}
+
+export function formatWindowAdvice(
+  window: TreatmentWindow | undefined,
+  t: TFunction,
+  { formatRelativeDay }: Formatters
+): string {
+  if (!window) return t('copper.window.none');
+  const { date, startHour, endHour, verdict } = window;
+  const key = verdict === 'good' ? 'copper.window.good' : 'copper.window.marginal';
+  return t(key, { day: formatRelativeDay(date), startHour, endHour });
+}
+
+export function formatCopperAdvice(
+  advice: CopperAdvice,
+  t: TFunction,
+  formatters: Formatters
+): AdviceText {
+  if (advice.kind === 'wait') {
+    return { title: t('copper.advice.wait'), detail: t('copper.advice.noInfection') };
+  }
+  if (advice.kind === 'protected') {
+    const day = formatters.formatDate(addCalendarDays(advice.endDate, -1), 'EEEE d');
+    return {
+      title: t('copper.advice.protected'),
+      detail: t('copper.advice.protectedUntil', { day }),
+    };
+  }
+
+  const { kind, rainDate, window } = advice;
+  const hasNoWindowBeforeRain = !window && rainDate !== null && kind !== 'renew_after_rain';
+  const detail = hasNoWindowBeforeRain
+    ? t('copper.window.noneBeforeRain')
+    : formatWindowAdvice(window, t, formatters);
+  if (kind === 'treat') return { detail };
+  if (kind === 'verify') return { title: t('copper.advice.verify'), detail };
+  if (rainDate === null) return { title: t('copper.advice.renewSoon'), detail };
+
+  const day = formatters.formatRelativeDay(rainDate);
+  return { title: t(`copper.advice.${hasNoWindowBeforeRain ? 'exposed' : kind}`, { day }), detail };
+}
