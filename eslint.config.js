@@ -50,6 +50,8 @@ module.exports = defineConfig([
         },
       ],
       'no-empty': 'error',
+      // Playwright requires an object pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
     },
   },
@@ -65,6 +67,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': [
         'error',
         { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
