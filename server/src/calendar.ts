@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
+import { memoize, range } from 'es-toolkit';
 
 export const DISTRICT_TIME_ZONE = 'Europe/Rome';
 
@@ -19,10 +20,16 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
+export const listYearDates = memoize((year: number): readonly LocalDate[] => {
+  const length = getDayOfYear(`${year}-12-31`);
+  return Array.from({ length }, (_, dayOffset) => addCalendarDays(`${year}-01-01`, dayOffset));
+});
+
 /** Both ends are inclusive. */
 export function listDates(firstDate: LocalDate, lastDate: LocalDate): LocalDate[] {
-  const length = countDaysBetween(firstDate, lastDate) + 1;
-  return Array.from({ length }, (_, dayOffset) => addCalendarDays(firstDate, dayOffset));
+  return range(getYear(firstDate), getYear(lastDate) + 1)
+    .flatMap(year => listYearDates(year))
+    .filter(date => date >= firstDate && date <= lastDate);
 }
 
 /** Returns the Unix time of a wall-clock hour in the district. `hour` 5.5 is 05:30. */
@@ -36,8 +43,16 @@ export function getLocalHour(timeMs: number): number {
   return new Date(timeMs + getUtcOffsetMs(timeMs)).getUTCHours();
 }
 
-function getUtcOffsetMs(timeMs: number): number {
-  return tzOffset(DISTRICT_TIME_ZONE, new Date(timeMs)) * millisecondsInMinute;
+/** European clocks change at 01:00 UTC, so one slow time zone lookup serves the next 24 hours. */
+const CLOCK_CHANGE_TIME_MS = millisecondsInHour;
+
+const getDailyUtcOffsetMs = memoize((dayIndex: number) => {
+  const time = new Date(dayIndex * millisecondsInDay + CLOCK_CHANGE_TIME_MS);
+  return tzOffset(DISTRICT_TIME_ZONE, time) * millisecondsInMinute;
+});
+
+export function getUtcOffsetMs(timeMs: number): number {
+  return getDailyUtcOffsetMs(Math.floor((timeMs - CLOCK_CHANGE_TIME_MS) / millisecondsInDay));
 }
 
 export function getYear(date: LocalDate): number {

@@ -26,6 +26,22 @@ export interface Translator {
 }
 
 export const getTranslator = memoize((language: Language): Translator => {
+  const translate = createTranslateFunction(language);
+  const formatWeekday = createDateFormatter(language, { weekday: 'long' });
+  const formatDayAndMonth = createDateFormatter(language, { day: 'numeric', month: 'long' });
+  return {
+    translate,
+    translateSentences: (keys, values) =>
+      keys.map(key => upperFirst(translate(key, values))).join(' '),
+    getWeekdayValues: date => ({
+      day: formatWeekday(date),
+      previousDay: formatWeekday(addCalendarDays(date, -1)),
+    }),
+    formatDate: date => `${formatWeekday(date)} ${formatDayAndMonth(date)}`,
+  };
+});
+
+function createTranslateFunction(language: Language): Translator['translate'] {
   const { tag, messages } = LOCALES[language];
   const i18n = createInstance();
   // With inline resources, initialization is synchronous. The output is plain text, not HTML.
@@ -36,29 +52,27 @@ export const getTranslator = memoize((language: Language): Translator => {
     interpolation: { escapeValue: false },
   });
   const numberFormat = new Intl.NumberFormat(tag, { signDisplay: 'negative' });
-  const weekdayFormat = new Intl.DateTimeFormat(tag, { timeZone: 'UTC', weekday: 'long' });
-  const dayMonthFormat = new Intl.DateTimeFormat(tag, {
-    timeZone: 'UTC',
-    day: 'numeric',
-    month: 'long',
-  });
+  const formatNumber = memoize((value: number) => numberFormat.format(value));
+  // A bulletin has hundreds of messages. Most have no placeholder and need only one lookup.
+  const getTemplate = memoize((key: MessageKey) => i18n.t(key, { skipInterpolation: true }));
 
-  const formatWeekday = (date: LocalDate): string => weekdayFormat.format(Date.parse(date));
-  const translate = (key: MessageKey, values: MessageValues = {}): string =>
-    i18n.t(key, {
-      replace: mapValues(values, value =>
-        typeof value === 'number' ? numberFormat.format(value) : value
-      ),
-    });
-
-  return {
-    translate,
-    translateSentences: (keys, values) =>
-      keys.map(key => upperFirst(translate(key, values))).join(' '),
-    getWeekdayValues: date => ({
-      day: formatWeekday(date),
-      previousDay: formatWeekday(addCalendarDays(date, -1)),
-    }),
-    formatDate: date => `${formatWeekday(date)} ${dayMonthFormat.format(Date.parse(date))}`,
+  return (key, values = {}) => {
+    const template = getTemplate(key);
+    if (!template.includes('{{')) return template;
+    const replace = mapValues(values, value =>
+      typeof value === 'number' ? formatNumber(value) : value
+    );
+    return i18n.t(key, { replace });
   };
-});
+}
+
+function createDateFormatter(
+  language: Language,
+  options: Intl.DateTimeFormatOptions
+): (date: LocalDate) => string {
+  const dateFormat = new Intl.DateTimeFormat(LOCALES[language].tag, {
+    ...options,
+    timeZone: 'UTC',
+  });
+  return memoize((date: LocalDate) => dateFormat.format(Date.parse(date)));
+}

@@ -1,6 +1,6 @@
 import { memoize, sumBy } from 'es-toolkit';
 
-import { getDayOfYear, getMonth, getYear, listDates, type LocalDate } from '../calendar';
+import { getDayOfYear, getMonth, getYear, listYearDates, type LocalDate } from '../calendar';
 import { getClimateNormal } from './climateNormals';
 import type { WeatherDay } from './weather/timeline';
 
@@ -29,7 +29,7 @@ export function createThermalYearLookup(
 ): ThermalYearLookup {
   const temperatureByDate = new Map(days.map(day => [day.date, day.temperature]));
   return memoize((year: number) =>
-    listDates(`${year}-01-01`, `${year}-12-31`).map(date => {
+    listYearDates(year).map(date => {
       const temperature = temperatureByDate.get(date);
       const normal = getClimateNormal(getMonth(date));
       const { minC, maxC } = temperature ?? normal;

@@ -72,7 +72,10 @@ function calculateDailyRisk(days: AssessedDay[], adjustment: ScoreAdjustment): D
   const isLowerBound = days.some(day => getUpperBoundLevel(day.assessment, adjustment) > level);
   const onsetLevel = Math.min(level, MIN_ACTION_LEVEL);
   const onset = scoredDays.find(day => getRiskLevel(day.score) >= onsetLevel) ?? peak;
-  const daysWithoutReports = scoreDays(days, { ...adjustment, reportIncrease: 0 });
+  const daysWithoutReports =
+    adjustment.reportIncrease > 0
+      ? scoreDays(days, { ...adjustment, reportIncrease: 0 })
+      : scoredDays;
   const scoreIncrease = peak.score - Math.max(...daysWithoutReports.map(day => day.score));
   return { score: peak.score, level, peak, onset, scoreIncrease, isLowerBound };
 }

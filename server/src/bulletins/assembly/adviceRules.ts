@@ -74,6 +74,7 @@ const HIGH_LEVEL_RULES: AdviceRules<UrgentAdviceId> = {
   },
   powdery_mildew: () => 'powderyProtect',
   botrytis: ({ phase }) => {
+    if (phase === 'leaves') return 'botrytisShoots';
     if (phase === 'ripening') return 'botrytisHarvest';
     return phase === 'veraison' ? 'botrytisBunches' : 'botrytisFlowering';
   },

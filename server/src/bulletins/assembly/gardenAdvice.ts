@@ -1,28 +1,33 @@
-import type { GardenItem } from '@rugiada/contract';
+import type { FrostClass, GardenItem } from '@rugiada/contract';
+import { memoize } from 'es-toolkit';
 
 import type { AssemblyContext } from './context';
-import { getMonth } from '../../calendar';
+import { getMonth, type LocalDate } from '../../calendar';
 import { listProtectionMonths } from '../../models/garden/protectionMonths';
 import { findSafePlantingDate } from '../../models/garden/safePlanting';
 import { type Vegetable, VEGETABLES } from '../../models/garden/vegetableCalendar';
 import { findColdestImminentNight } from '../../models/weather/nights';
 
 export function listGardenItems(context: AssemblyContext): GardenItem[] {
-  return VEGETABLES.flatMap(vegetable => listVegetableItems(context, vegetable));
+  const { validDate, upcomingNights, districtCell } = context;
+  const getSafeDate = memoize((frostClass: FrostClass) =>
+    findSafePlantingDate(frostClass, upcomingNights, validDate, districtCell?.lastFrostMonthDay)
+  );
+  return VEGETABLES.flatMap(vegetable =>
+    listVegetableItems(context, vegetable, getSafeDate(vegetable.frostClass))
+  );
 }
 
-function listVegetableItems(context: AssemblyContext, vegetable: Vegetable): GardenItem[] {
-  const { validDate, upcomingNights, districtCell, translator } = context;
+function listVegetableItems(
+  context: AssemblyContext,
+  vegetable: Vegetable,
+  safeDate: LocalDate | null
+): GardenItem[] {
+  const { validDate, upcomingNights, translator } = context;
   const { cropId, landrace, frostClass } = vegetable;
   const cropName = translator.translate(`gardenCrops.${cropId}`);
   const currentMonth = getMonth(validDate);
   const forecastMinimumC = findColdestImminentNight(upcomingNights)?.minTemperatureC ?? Infinity;
-  const safeDate = findSafePlantingDate(
-    frostClass,
-    upcomingNights,
-    validDate,
-    districtCell?.lastFrostMonthDay
-  );
 
   const listItems = (
     months: number[],

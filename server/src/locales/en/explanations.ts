@@ -26,7 +26,7 @@ export const reasons = {
   shortWetness: 'On {{day}} the leaves are not wet for long enough for an infection.',
   downyShortShoots: 'The shoots are under 10 cm, so the first infection cannot start yet.',
   downyRuleNotMet:
-    'The 10-10-24 rule is not met: it takes 10 mm of rain in 24 hours at 10 °C or more. The values are {{day}}’s.',
+    'The 10-10-24 rule is not met on {{day}}: it takes 10 mm of rain in 24 hours at 10 °C or more.',
   downyPrimary:
     'The 10-10-24 rule is met on {{day}}: {{rain24Hours}} mm of rain in 24 hours at {{meanTemperature}} °C.',
   downySecondary: 'On {{day}} the leaves stay wet long enough for existing spots to infect others.',
@@ -39,7 +39,7 @@ export const reasons = {
     'Some recent days have favoured powdery mildew, with 6 hours in a row at 21–30 °C.',
   powderyHighPressure:
     'After several days with many hours at 21–30 °C, powdery mildew multiplies fast.',
-  powderyEarlyStage: 'Flowering is more than two weeks away.',
+  powderyEarlyStage: 'The most delicate stage starts only two weeks before flowering.',
   powderyCriticalStage: 'Bunches are very susceptible in the weeks around flowering.',
   powderyLateStage: 'Berries become less susceptible as they swell.',
   powderyAscospores:
@@ -62,20 +62,18 @@ export const reasons = {
   flySoftPit: 'The fly rarely stings while the pit is soft.',
   flyReceptiveFruit: 'The olives are open to attack.',
   flyFavourable:
-    'The olives are open to attack, and at a mean of {{meanTemperature3Days}} °C the fly lays freely.',
-  flyHeat:
-    'The olives are open to attack, although highs of about {{maxTemperature7Days}} °C kill some eggs and larvae.',
-  flyCold:
-    'The olives are open to attack, although the fly slows down at a mean of {{meanTemperature3Days}} °C.',
+    'The olives are open to attack, and at a mean of {{meanTemperature3Days}} °C the fly is active and laying.',
+  flyHeat: 'Heat holds the fly back: the week’s highs average {{maxTemperature7Days}} °C.',
+  flyCold: 'A mean of {{meanTemperature3Days}} °C is too cool, so the fly lays few eggs or none.',
   peacockNoRain: 'No rain that would splash spores onto the leaves is forecast.',
   peacockInfection:
     'After rain, wetness reaches {{wetHoursAfterRain}} hours at {{wetTemperature}} °C on {{day}}, enough for the fungus to infect.',
   peacockTemperature:
     'The leaves stay wet for long on {{day}}, but the fungus does not infect at {{wetTemperature}} °C.',
-  peacockSummer: 'The disease is almost inactive in high summer.',
-  peacockWinter: 'The disease advances slowly in winter.',
+  peacockSummer: 'In high summer, though, the disease is almost inactive.',
+  peacockWinter: 'In winter, though, the disease advances slowly.',
   knotFewWounds: 'At this time of year the trees have few wounds for the bacteria to enter.',
-  knotPruningWounds: 'It is pruning time, and the bacteria enter through the cuts.',
+  knotPruningWounds: 'In the pruning season the bacteria enter through fresh cuts.',
   knotLeafScars: 'Old leaves are falling, and the bacteria enter through the scars.',
   knotHarvestWounds: 'Picking wounds the twigs, and the bacteria enter there.',
   knotFrostWounds: 'This spell of frost can split the bark, and the bacteria enter there.',

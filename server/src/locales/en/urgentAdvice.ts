@@ -23,6 +23,12 @@ export const urgentAdvice = {
     action:
       'Keep the bunches protected with sulphur, at the intervals on the label. Spray in the cool hours: it can scorch above 30 °C.',
   },
+  botrytisShoots: {
+    headline: 'Thin the vine shoots against grey mould',
+    shortAction: 'Check shoots and flower clusters',
+    action:
+      'After so much wetness, mould can attack shoots and flower clusters. When the vines are dry, remove browned parts and surplus shoots.',
+  },
   botrytisFlowering: {
     headline: 'Open up the vine canopy against grey mould',
     shortAction: 'Pull leaves around the bunches',

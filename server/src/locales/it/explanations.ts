@@ -27,7 +27,7 @@ export const reasons = {
   shortWetness: '{{day}} le foglie restano bagnate troppo poco per un’infezione.',
   downyShortShoots: 'I germogli sono sotto i 10 cm: la prima infezione non può ancora partire.',
   downyRuleNotMet:
-    'La regola dei tre dieci non scatta: servono 10 mm di pioggia in 24 ore con almeno 10 °C. I valori sono quelli di {{day}}.',
+    '{{day}} non scatta la regola dei tre dieci: servono 10 mm di pioggia in 24 ore con almeno 10 °C.',
   downyPrimary:
     '{{day}} scatta la regola dei tre dieci: {{rain24Hours}} mm di pioggia in 24 ore con {{meanTemperature}} °C.',
   downySecondary:
@@ -41,7 +41,7 @@ export const reasons = {
     'Alcune delle ultime giornate hanno favorito l’oidio, con 6 ore di fila tra 21 e 30 °C.',
   powderyHighPressure:
     'Dopo più giornate con molte ore tra 21 e 30 °C, l’oidio si moltiplica in fretta.',
-  powderyEarlyStage: 'Alla fioritura mancano più di due settimane.',
+  powderyEarlyStage: 'La fase più delicata comincia solo due settimane prima della fioritura.',
   powderyCriticalStage: 'Nelle settimane intorno alla fioritura i grappoli sono molto sensibili.',
   powderyLateStage: 'Ingrossando, gli acini diventano meno sensibili.',
   powderyAscospores:
@@ -62,20 +62,20 @@ export const reasons = {
   flySoftPit: 'Finché il nocciolo è tenero, la mosca punge di rado.',
   flyReceptiveFruit: 'Le olive sono recettive.',
   flyFavourable:
-    'Le olive sono recettive e con {{meanTemperature3Days}} °C di media la mosca depone senza ostacoli.',
+    'Le olive sono recettive, e con {{meanTemperature3Days}} °C di media la mosca vola e depone.',
   flyHeat:
-    'Le olive sono recettive, anche se massime sui {{maxTemperature7Days}} °C uccidono parte di uova e larve.',
+    'Il caldo frena la mosca: le massime della settimana sono in media di {{maxTemperature7Days}} °C.',
   flyCold:
-    'Le olive sono recettive, anche se con {{meanTemperature3Days}} °C di media la mosca rallenta.',
+    'Con {{meanTemperature3Days}} °C di media fa troppo fresco, e la mosca depone poco o nulla.',
   peacockNoRain: 'Non è prevista una pioggia che sparga le spore sulle foglie.',
   peacockInfection:
     'Dopo la pioggia, {{day}} si arriva a {{wetHoursAfterRain}} ore di bagnato con {{wetTemperature}} °C: bastano al fungo per infettare.',
   peacockTemperature:
     '{{day}} le foglie restano bagnate a lungo, ma a {{wetTemperature}} °C il fungo non infetta.',
-  peacockSummer: 'In piena estate la malattia è quasi ferma.',
-  peacockWinter: 'In inverno la malattia avanza lentamente.',
+  peacockSummer: 'In piena estate, però, la malattia è quasi ferma.',
+  peacockWinter: 'In inverno, però, la malattia avanza lentamente.',
   knotFewWounds: 'In questo periodo le piante hanno poche ferite da cui il batterio può entrare.',
-  knotPruningWounds: 'È tempo di potatura, e il batterio entra dai tagli.',
+  knotPruningWounds: 'Nella stagione della potatura il batterio entra dai tagli freschi.',
   knotLeafScars: 'Cadono le foglie vecchie, e il batterio entra dalle cicatrici.',
   knotHarvestWounds: 'La raccolta ferisce i rametti, e il batterio entra da lì.',
   knotFrostWounds: 'Il gelo di questi giorni può spaccare la corteccia, e il batterio entra da lì.',

@@ -36,7 +36,8 @@ export const hazards = {
   },
   drought: {
     note0: 'Riserva d’acqua del suolo: {{reservePct}}%. Basta a viti e olivi.',
-    note1: 'Riserva d’acqua del suolo: {{reservePct}}%. Orto e piante giovani possono avere sete.',
+    note1:
+      'Riserva d’acqua del suolo: {{reservePct}}%. Orto e piante giovani hanno bisogno d’acqua.',
     note2:
       'Riserva d’acqua del suolo: {{reservePct}}%, dopo tre mesi di piogge scarse. Soffrono anche le piante adulte.',
     note3:

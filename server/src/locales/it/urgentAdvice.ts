@@ -24,6 +24,12 @@ export const urgentAdvice = {
     action:
       'Tieni i grappoli protetti con lo zolfo, agli intervalli indicati in etichetta. Tratta nelle ore fresche: sopra i 30 °C può bruciare.',
   },
+  botrytisShoots: {
+    headline: 'Dirada i germogli del vigneto contro la muffa',
+    shortAction: 'Controlla germogli e grappolini',
+    action:
+      'Con tanto bagnato la muffa può attaccare germogli e grappolini. A piante asciutte togli le parti imbrunite e i germogli in eccesso.',
+  },
   botrytisFlowering: {
     headline: 'Arieggia i grappoli del vigneto contro la muffa',
     shortAction: 'Sfoglia intorno ai grappoli',

@@ -1,5 +1,5 @@
 import type { Level } from '@rugiada/contract';
-import { round, sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
 
 import {
   getHigherLevel,
@@ -7,7 +7,12 @@ import {
   type HazardAssessment,
   type LevelThresholds,
 } from './hazardAssessment';
-import { listTrailingDays, type Timeline, type WeatherDay } from '../weather/timeline';
+import {
+  listTrailingDays,
+  sumTrailingRainMm,
+  type Timeline,
+  type WeatherDay,
+} from '../weather/timeline';
 
 /** By the number of days summed. From the district's gauges, 2000-2020. */
 const RAIN_THRESHOLDS_MM: Record<1 | 3, LevelThresholds> = { 1: [40, 60, 100], 3: [70, 100, 150] };
@@ -33,10 +38,7 @@ export function assessFlood(
   if (day.missingRainHourCount === day.hours.length) return null;
   const recentDays = listTrailingDays(timeline, day, 3);
   const dailyRainMm = round(day.knownRainMm, 1);
-  const threeDayRainMm = round(
-    sumBy(recentDays, ({ knownRainMm }) => knownRainMm),
-    1
-  );
+  const threeDayRainMm = round(sumTrailingRainMm(timeline, day, 3), 1);
   const dailyLevel = getFloodLevel(dailyRainMm, 1, annualRainMm);
   const threeDayLevel = getFloodLevel(threeDayRainMm, 3, annualRainMm);
   return {

@@ -44,7 +44,7 @@ const MIN_ACTIVE_TEMPERATURE_C = 16;
 const MAX_ACTIVE_TEMPERATURE_C = 29;
 const MAX_SURVIVAL_TEMPERATURE_C = 33;
 /** Below this weather factor, the explanation names heat or cold as the limit. */
-const MIN_FAVOURABLE_WEATHER_FACTOR = 0.75;
+const MIN_FAVOURABLE_WEATHER_FACTOR = 0.4;
 const OPTIMAL_TEMPERATURE_C = 20;
 
 const DEVELOPMENT_BASE_C = 8.99;

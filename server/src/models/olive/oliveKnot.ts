@@ -11,8 +11,13 @@ import {
   type RiskAssessment,
   type RiskModel,
 } from '../riskModel';
-import { averageKnownValues, sumKnownRainMm } from '../weather/hourlySeries';
-import { listTrailingDays, type Timeline, type WeatherDay } from '../weather/timeline';
+import { averageKnownValues } from '../weather/hourlySeries';
+import {
+  listTrailingDays,
+  sumTrailingRainMm,
+  type Timeline,
+  type WeatherDay,
+} from '../weather/timeline';
 
 export const BARK_DAMAGE_TEMPERATURE_C = -4;
 export const SEVERE_BARK_DAMAGE_TEMPERATURE_C = -7;
@@ -67,7 +72,11 @@ export function createOliveKnotModel(
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
     infectionDates: timeline.days
-      .filter(day => sumRecentRainMm(timeline, day) > 0 && assessDay(day).score >= MIN_HIGH_SCORE)
+      .filter(
+        day =>
+          sumTrailingRainMm(timeline, day, RAIN_DAY_COUNT) > 0 &&
+          assessDay(day).score >= MIN_HIGH_SCORE
+      )
       .map(day => day.date),
     assessDay,
   };
@@ -101,18 +110,12 @@ function findLargestWound(weatherWounds: readonly WeatherWound[], day: WeatherDa
   return maxBy([seasonalWound, ...healingWounds], wound => wound.woundFactor);
 }
 
-function sumRecentRainMm(timeline: Timeline, day: WeatherDay): number {
-  return sumKnownRainMm(
-    listTrailingDays(timeline, day, RAIN_DAY_COUNT).map(({ knownRainMm }) => knownRainMm)
-  );
-}
-
 function assessInfection(
   timeline: Timeline,
   day: WeatherDay,
   { woundFactor, reason }: Wound
 ): RiskAssessment {
-  const rainMm = sumRecentRainMm(timeline, day);
+  const rainMm = sumTrailingRainMm(timeline, day, RAIN_DAY_COUNT);
   const rainFactor = interpolateCurve(RAIN_FACTOR_BY_MM, rainMm);
   const meanC =
     day.temperature?.meanC ?? averageKnownValues(day.hours.map(hour => hour.temperatureC));

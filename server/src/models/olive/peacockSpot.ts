@@ -64,7 +64,10 @@ export function createPeacockSpotModel(timeline: Timeline): RiskModel {
       return {
         score: event ? scoreEvent(event) * weight : 0,
         upperBoundScore: isWetnessKnown(timeline, day) ? undefined : MAX_SCORE * weight,
-        reasons: [getEventReason(event), ...reasons],
+        reasons:
+          calculateInfectionSeverity(event) > 0
+            ? ['peacockInfection', ...reasons]
+            : [getNoInfectionReason(event)],
         factors: [
           createMinimumFactor(
             'wetHoursAfterRain',
@@ -87,8 +90,7 @@ function getSeasonalActivity(date: LocalDate): { weight: number; reasons: RiskRe
   return { weight: 1, reasons: [] };
 }
 
-function getEventReason(event: WetnessEvent | undefined): RiskReason {
+function getNoInfectionReason(event: WetnessEvent | undefined): RiskReason {
   if (!event) return 'peacockNoRain';
-  if (event.wetHourCount <= MIN_WET_HOURS) return 'shortWetness';
-  return calculateInfectionSeverity(event) > 0 ? 'peacockInfection' : 'peacockTemperature';
+  return event.wetHourCount <= MIN_WET_HOURS ? 'shortWetness' : 'peacockTemperature';
 }

@@ -66,17 +66,18 @@ export function getNumericRainMm(hour: WeatherHour): number | null {
   return hour.source === 'ai' ? hour.numericPrecipitationMm : hour.precipitationMm;
 }
 
-/** Rounds the total, because a floating-point sum such as 10 × 0.1 falls below its threshold. */
+/** Removes floating-point error, with which a sum such as 10 × 0.1 misses a threshold of 1. */
+export function roundAggregate(value: number): number {
+  return round(value, 2);
+}
+
 export function sumKnownRainMm(amountsMm: readonly (number | null)[]): number {
-  return round(
-    sumBy(amountsMm, amountMm => amountMm ?? 0),
-    2
-  );
+  return roundAggregate(sumBy(amountsMm, amountMm => amountMm ?? 0));
 }
 
 export function averageKnownValues(values: readonly (number | null | undefined)[]): number | null {
   const knownValues = values.filter(isNotNil);
-  return knownValues.length > 0 ? mean(knownValues) : null;
+  return knownValues.length > 0 ? roundAggregate(mean(knownValues)) : null;
 }
 
 export function findMaxKnownValue(values: readonly (number | null)[]): number | null {

@@ -1,6 +1,6 @@
 import { FORECAST_DAY_COUNT } from '@rugiada/contract';
 import { millisecondsInHour } from 'date-fns/constants';
-import { mean } from 'es-toolkit';
+import { mean, memoize } from 'es-toolkit';
 
 import {
   createHourlySeries,
@@ -112,9 +112,8 @@ export function sliceHours<Entry>(
   series: { startMs: number; hours: readonly Entry[] },
   { startMs, endMs }: TimeInterval
 ): Entry[] {
-  const getIndex = (timeMs: number): number =>
-    Math.max(0, (timeMs - series.startMs) / millisecondsInHour);
-  return series.hours.slice(getIndex(startMs), getIndex(endMs));
+  const startIndex = Math.max(0, (startMs - series.startMs) / millisecondsInHour);
+  return series.hours.slice(startIndex, (endMs - series.startMs) / millisecondsInHour);
 }
 
 /** Returns the `hourCount` hours that end at `endMs`. */
@@ -133,4 +132,12 @@ export function listTrailingDays(
   dayCount: number
 ): WeatherDay[] {
   return timeline.days.slice(Math.max(0, lastDay.index + 1 - dayCount), lastDay.index + 1);
+}
+
+export function sumTrailingRainMm(
+  timeline: Timeline,
+  lastDay: WeatherDay,
+  dayCount: number
+): number {
+  return sumKnownRainMm(listTrailingDays(timeline, lastDay, dayCount).map(day => day.knownRainMm));
 }

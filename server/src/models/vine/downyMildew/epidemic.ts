@@ -19,7 +19,8 @@ import {
 
 /** The infections that the weather allows on a vine that is always susceptible. */
 interface Scenario {
-  incubations: Incubation[];
+  primaryInfectionDays: WeatherDay[];
+  getIncubation(infectionDay: WeatherDay): Incubation;
   secondaryConditions: SecondaryConditions[];
 }
 
@@ -48,10 +49,12 @@ export function analyzeDownyMildewWeather(timeline: Timeline): DownyMildewWeathe
     listTrailingDays(timeline, day, 2).some(({ isComplete }) => !isComplete)
   );
 
+  const getIncubation = memoize((day: WeatherDay) => predictIncubation(days, day));
   const createScenario = (isAssumedInfection: (dayIndex: number) => boolean): Scenario => ({
-    incubations: days
-      .filter(({ index }) => infectingRains[index] || isAssumedInfection(index))
-      .map(day => predictIncubation(days, day)),
+    primaryInfectionDays: days.filter(
+      ({ index }) => infectingRains[index] || isAssumedInfection(index)
+    ),
+    getIncubation,
     secondaryConditions: secondaryConditions.map((conditions, index) =>
       isAssumedInfection(index)
         ? { ...conditions, allowsSporulation: true, allowsInfection: true }
@@ -69,9 +72,9 @@ export function analyzeDownyMildewWeather(timeline: Timeline): DownyMildewWeathe
 /** Keeps the infections of `scenario` that find the variety susceptible. */
 export function simulateEpidemic(scenario: Scenario, getSeason: SeasonLookup): Epidemic {
   const isSusceptible = (date: LocalDate): boolean => hasSusceptibleCanopy(getSeason(date), date);
-  const incubations = scenario.incubations.filter(({ infectionDate }) =>
-    isSusceptible(infectionDate)
-  );
+  const incubations = scenario.primaryInfectionDays
+    .filter(day => isSusceptible(day.date))
+    .map(day => scenario.getIncubation(day));
   const firstSymptomDate = incubations[0]?.symptomDate;
   const secondaryInfectionDates = firstSymptomDate
     ? listSecondaryInfectionDates(scenario.secondaryConditions, firstSymptomDate)

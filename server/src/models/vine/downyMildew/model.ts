@@ -21,6 +21,7 @@ import { assessVineOutOfSeason, estimateShootLengthCm, isVineInSeason } from '..
 import { type DownyMildewWeather, type Epidemic, simulateEpidemic } from './epidemic';
 import { findActiveIncubation, type Incubation } from './incubation';
 import {
+  calculateMeanTemperatureC,
   MIN_MEAN_TEMPERATURE_C,
   MIN_RAIN_MM,
   MIN_SHOOT_LENGTH_CM,
@@ -69,7 +70,11 @@ function listFactors(window: RainWindow | undefined, shootLengthCm: number): Ris
   const hasRainData = window?.hours.some(hour => hour.precipitationMm !== null);
   return [
     createMinimumFactor('rain24Hours', hasRainData ? window?.rainMm : null, MIN_RAIN_MM),
-    createMinimumFactor('meanTemperature', window?.meanTemperatureC, MIN_MEAN_TEMPERATURE_C),
+    createMinimumFactor(
+      'meanTemperature',
+      window && calculateMeanTemperatureC(window),
+      MIN_MEAN_TEMPERATURE_C
+    ),
     createMinimumFactor('shootLength', shootLengthCm, MIN_SHOOT_LENGTH_CM),
   ];
 }

@@ -1,11 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { maxBy, round } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import type { WeatherHour } from '../../../weather/weatherHour';
-import { averageKnownValues, sumKnownRainMm } from '../../weather/hourlySeries';
+import { averageKnownValues, roundAggregate } from '../../weather/hourlySeries';
 import {
-  listTrailingDays,
   listTrailingHours,
+  sumTrailingRainMm,
   type Timeline,
   type WeatherDay,
 } from '../../weather/timeline';
@@ -22,7 +22,6 @@ const MIN_RAIN_ONSET_MM = 0.4;
 export interface RainWindow {
   hours: WeatherHour[];
   rainMm: number;
-  meanTemperatureC: number | null;
 }
 
 /** The weather part of the rule, which is the same for all varieties. */
@@ -35,31 +34,29 @@ export interface InfectingRain {
 function listRainWindows(timeline: Timeline, day: WeatherDay): RainWindow[] {
   return day.hours.map(({ timeMs }) => {
     const hours = listTrailingHours(timeline, timeMs, WINDOW_HOUR_COUNT);
-    const meanTemperatureC = averageKnownValues(hours.map(hour => hour.temperatureC));
-    return {
-      hours,
-      rainMm: sumKnownRainMm(hours.map(hour => hour.precipitationMm)),
-      meanTemperatureC: meanTemperatureC === null ? null : round(meanTemperatureC, 2),
-    };
+    return { hours, rainMm: roundAggregate(sumBy(hours, hour => hour.precipitationMm ?? 0)) };
   });
 }
 
-function isInfectingWindow({ rainMm, meanTemperatureC }: RainWindow): boolean {
-  return (
-    rainMm >= MIN_RAIN_MM && meanTemperatureC !== null && meanTemperatureC >= MIN_MEAN_TEMPERATURE_C
-  );
+export function calculateMeanTemperatureC({ hours }: RainWindow): number | null {
+  return averageKnownValues(hours.map(hour => hour.temperatureC));
+}
+
+function isWarmEnough(window: RainWindow): boolean {
+  return (calculateMeanTemperatureC(window) ?? -Infinity) >= MIN_MEAN_TEMPERATURE_C;
 }
 
 /** Searches the rolling 24 h windows that end in `day`. */
 export function findInfectingRain(timeline: Timeline, day: WeatherDay): InfectingRain | null {
-  const coveredDays = listTrailingDays(timeline, day, 2);
-  if (sumKnownRainMm(coveredDays.map(({ knownRainMm }) => knownRainMm)) < MIN_RAIN_MM) return null;
+  if (sumTrailingRainMm(timeline, day, 2) < MIN_RAIN_MM) return null;
 
-  const windows = listRainWindows(timeline, day).filter(isInfectingWindow);
-  const window = maxBy(windows, ({ rainMm }) => rainMm);
-  const onsetHour = windows[0]?.hours.find(
-    hour => (hour.precipitationMm ?? 0) >= MIN_RAIN_ONSET_MM
-  );
+  const windows = listRainWindows(timeline, day).filter(({ rainMm }) => rainMm >= MIN_RAIN_MM);
+  const window = windows
+    .toSorted((first, second) => second.rainMm - first.rainMm)
+    .find(isWarmEnough);
+  const onsetHour = windows
+    .find(isWarmEnough)
+    ?.hours.find(hour => (hour.precipitationMm ?? 0) >= MIN_RAIN_ONSET_MM);
   return window && onsetHour ? { window, startMs: onsetHour.timeMs - millisecondsInHour } : null;
 }
 
