@@ -1,0 +1,115 @@
+import { getCopperAdvice } from '@/utils/copperAdvice';
+import { formatCopperAdvice } from '@/utils/copperText';
+
+import {
+  createPhenologyFixture,
+  createRiskFixture,
+  createWindowFixture,
+  FIXTURE_TIME,
+} from '../support/mobile/bulletinFixtures';
+import { formatters, t } from '../support/mobile/englishText';
+
+const INFECTION_TOMORROW = createRiskFixture({
+  score: 80,
+  isCopperAdvised: true,
+  nextInfectionDate: '2027-05-12',
+});
+const EVENING_WINDOW = createWindowFixture({ startHour: 18 });
+const WINDOW_AFTER_RAIN = createWindowFixture({ date: '2027-05-13' });
+
+function formatAdvice({
+  stage = 'leaves',
+  downyMildew = INFECTION_TOMORROW,
+  windows = [EVENING_WINDOW, WINDOW_AFTER_RAIN],
+  ...protection
+}) {
+  const advice = getCopperAdvice({
+    protection: { protectionStatus: 'none', elapsedDayCount: 5, washOffDate: null, ...protection },
+    downyMildew,
+    phenology: [createPhenologyFixture({ stage })],
+    windows,
+    currentTime: new Date(FIXTURE_TIME),
+  });
+  return advice && formatCopperAdvice(advice, t, formatters);
+}
+
+describe('copper advice', () => {
+  it('says still protected when protection outlasts the infection', () => {
+    expect(formatAdvice({ protectionStatus: 'protected', endDate: '2027-05-15' })).toEqual({
+      title: 'The vineyard is still protected',
+      detail: 'The copper lasts through Friday 14',
+    });
+  });
+
+  it.each(['expiring', 'washed_off', 'expired'])(
+    'names a block for renewal when protection is %s',
+    protectionStatus => {
+      expect(formatAdvice({ protectionStatus, endDate: '2027-05-12' })).toEqual({
+        title: 'Renew the copper before tomorrow’s rain',
+        detail: 'Copper: good window today, 18:00–21:00',
+      });
+    }
+  );
+
+  it('defers renewal of a fresh deposit until after the rain that washes it off', () => {
+    const protection = {
+      protectionStatus: 'expiring',
+      elapsedDayCount: 0,
+      washOffDate: '2027-05-12',
+      endDate: '2027-05-12',
+    };
+
+    expect(formatAdvice(protection)).toEqual({
+      title: 'You are covered: renew the copper after tomorrow’s rain',
+      detail: 'Copper: good window Thursday, 6:00–9:00',
+    });
+  });
+
+  it('does not claim protection when the status is unknown', () => {
+    expect(formatAdvice({ protectionStatus: 'unknown' }).title).toBe(
+      'Protection unknown: if in doubt, renew the copper'
+    );
+  });
+
+  it('says that renewal can wait when no infection is forecast', () => {
+    const advice = formatAdvice({ protectionStatus: 'expired', downyMildew: createRiskFixture() });
+
+    expect(advice.title).toBe('You can wait before renewing the copper');
+  });
+
+  it.each(['dormant', 'ripening'])('is absent at the %s stage', stage => {
+    expect(formatAdvice({ protectionStatus: 'expired', stage })).toBeUndefined();
+  });
+});
+
+describe('block choice', () => {
+  it('says so when the only good block follows the rain', () => {
+    expect(formatAdvice({ windows: [WINDOW_AFTER_RAIN] }).detail).toBe(
+      'No copper window before the rain'
+    );
+  });
+
+  it('falls back to the marginal block with the weakest gusts', () => {
+    const windows = [
+      createWindowFixture({ startHour: 9, verdict: 'marginal', windGustKmh: 19 }),
+      createWindowFixture({ startHour: 12, verdict: 'marginal', windGustKmh: 16 }),
+    ];
+
+    expect(formatAdvice({ windows }).detail).toBe('Copper: marginal window today, 12:00–15:00');
+  });
+
+  it('accepts a morning block before afternoon rain', () => {
+    const windows = [
+      createWindowFixture({ date: '2027-05-12' }),
+      createWindowFixture({ date: '2027-05-12', startHour: 18, verdict: 'no', rainMm: 12 }),
+    ];
+
+    expect(formatAdvice({ windows }).detail).toBe('Copper: good window tomorrow, 6:00–9:00');
+  });
+
+  it('rejects a block on the infection day when the rain may have fallen before dawn', () => {
+    const windows = [createWindowFixture({ date: '2027-05-12', startHour: 9 })];
+
+    expect(formatAdvice({ windows }).detail).toBe('No copper window before the rain');
+  });
+});
