@@ -1,0 +1,86 @@
+import type { Position } from '@rugiada/contract';
+import { control, latLngBounds, Map as LeafletMap } from 'leaflet';
+
+import { MAP_BOUNDS } from '@/components/map/mapBounds';
+import type { MapColors } from '@/components/map/mapMessages';
+
+import { addCommandListener, sendEvent } from './bridge';
+import { addLabels } from './labels';
+import { addPin } from './pin';
+import { createTileLayer } from './tileLayer';
+import { DETAIL_ZOOM, MAX_ZOOM, MIN_ZOOM } from '../tileGrid';
+
+const BOUNDS = latLngBounds(
+  [MAP_BOUNDS.south, MAP_BOUNDS.west],
+  [MAP_BOUNDS.north, MAP_BOUNDS.east]
+);
+
+function applyColors(colors: MapColors): void {
+  for (const [name, color] of Object.entries(colors)) {
+    document.documentElement.style.setProperty(`--${name}`, color);
+  }
+}
+
+/** Returns the fractional zoom at which the map exactly fills the viewport. */
+function calculateCoverZoom(map: LeafletMap): number {
+  const mapSize = map
+    .project(BOUNDS.getSouthEast(), MIN_ZOOM)
+    .subtract(map.project(BOUNDS.getNorthWest(), MIN_ZOOM));
+  const scale = map.getSize().unscaleBy(mapSize);
+  return MIN_ZOOM + Math.log2(Math.max(scale.x, scale.y, 1));
+}
+
+function createMap(pinPosition: Position | null): LeafletMap {
+  const map = new LeafletMap('map', {
+    maxBounds: BOUNDS,
+    maxBoundsViscosity: 1,
+    maxZoom: MAX_ZOOM,
+    bounceAtZoomLimits: false,
+    attributionControl: false,
+    zoomControl: false,
+    trackResize: false,
+  });
+  map.setMinZoom(calculateCoverZoom(map));
+  if (pinPosition) map.setView([pinPosition.lat, pinPosition.lon], DETAIL_ZOOM);
+  else map.setView(BOUNDS.getCenter(), MIN_ZOOM);
+
+  // Leaflet's own handler keeps the centre, which shifts the map when the card below it grows.
+  window.addEventListener('resize', () => map.invalidateSize({ pan: false }));
+  return map;
+}
+
+function connectZoomButtons(map: LeafletMap): void {
+  function sendZoomState(): void {
+    sendEvent({
+      type: 'zoomChanged',
+      canZoomIn: map.getZoom() < map.getMaxZoom(),
+      canZoomOut: map.getZoom() > map.getMinZoom(),
+    });
+  }
+  addCommandListener('zoomIn', () => map.setZoom(Math.floor(map.getZoom()) + 1));
+  addCommandListener('zoomOut', () => map.zoomOut());
+  map.on('zoomend', sendZoomState);
+  sendZoomState();
+}
+
+/** The script can run before the native view has a size, and the initial view depends on it. */
+function waitForLayout(onLayout: () => void): void {
+  if (window.innerHeight > 0) onLayout();
+  else window.addEventListener('resize', () => waitForLayout(onLayout), { once: true });
+}
+
+addCommandListener('setColors', ({ colors }) => applyColors(colors));
+
+addCommandListener('initialize', ({ colors, pinPosition }) => {
+  applyColors(colors);
+  const map = createMap(pinPosition);
+  createTileLayer(BOUNDS)
+    .once('load', () => sendEvent({ type: 'tilesLoaded' }))
+    .addTo(map);
+  control.scale({ imperial: false }).addTo(map);
+  addLabels(map);
+  addPin(map, pinPosition);
+  connectZoomButtons(map);
+});
+
+waitForLayout(() => sendEvent({ type: 'documentLoaded' }));
