@@ -3,9 +3,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { defineBackgroundTask } from '@/device/backgroundTask';
 import { createDeviceServices } from '@/device/createDeviceServices';
 
 const services = createDeviceServices();
 
+defineBackgroundTask(services.alerts.runBackgroundCheck);
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

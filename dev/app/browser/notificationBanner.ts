@@ -1,0 +1,46 @@
+import type { LocalNotification } from '@/services/alerts/alertAdapters';
+import { BRAND_COLORS } from '@/theme/colors';
+import { FONTS } from '@/theme/typography';
+
+const DISPLAY_DURATION_MS = 10_000;
+
+const BANNER_STYLE: Partial<CSSStyleDeclaration> = {
+  position: 'fixed',
+  top: '8px',
+  left: '50%',
+  transform: 'translateX(-50%)',
+  display: 'grid',
+  gap: '4px',
+  boxSizing: 'border-box',
+  width: 'min(100% - 16px, 424px)',
+  padding: '14px 16px',
+  borderRadius: '18px',
+  background: BRAND_COLORS.mountain,
+  color: BRAND_COLORS.text,
+  boxShadow: '0 8px 24px rgba(0, 0, 0, 0.35)',
+  font: `15px/21px ${FONTS.regular}`,
+  cursor: 'pointer',
+};
+
+/** Draws a notification over the page, as a phone does over the open app. */
+export function showNotificationBanner(
+  { title, body }: LocalNotification,
+  onTap: () => void
+): void {
+  const titleElement = document.createElement('span');
+  titleElement.textContent = title;
+  titleElement.style.fontFamily = FONTS.bold;
+
+  const banner = document.createElement('div');
+  banner.role = 'status';
+  banner.ariaLabel = title;
+  Object.assign(banner.style, BANNER_STYLE);
+  banner.append(titleElement, body);
+  banner.addEventListener('click', () => {
+    banner.remove();
+    onTap();
+  });
+
+  document.body.append(banner);
+  setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Alert, riskCodeSchema } from '@rugiada/contract';
+
+import { useBulletin } from '@/contexts/BulletinContext';
+
+import { useCurrentDate } from './useCurrentDate';
+
+/** Returns a function that opens the screen which explains an alert. */
+export function useOpenAlert(): (alert: Alert) => void {
+  const navigation = useNavigation();
+  const currentDate = useCurrentDate();
+  const { refresh } = useBulletin();
+
+  return ({ type, variety, date }) => {
+    // The alert can be newer than the cached bulletin, which could still show a low level.
+    refresh();
+    const riskCode = riskCodeSchema.safeParse(type).data;
+    if (riskCode) {
+      navigation.navigate('RiskDetail', { code: riskCode, variety });
+    } else {
+      // A bulletin has no hazards for past days.
+      navigation.navigate('HazardDay', { date: date < currentDate ? currentDate : date });
+    }
+  };
+}

@@ -1,0 +1,52 @@
+import type { MessageHandler, PushGateway, PushGatewayDependencies } from './alertAdapters';
+import { type AlertRecord, createAlertRecord, isDuplicateRecord } from './alertRecord';
+import { isFrostType } from './alertTypes';
+import { getNightDate } from './nightHours';
+
+/**
+ * Frost gets one notification in 24 h, so it is emitted only for the night that the user can
+ * prepare for now. A night that is ending, or a later one, would suppress that notification.
+ */
+function isFrostOfOtherNight({ alert, time }: AlertRecord): boolean {
+  return isFrostType(alert.type) && alert.date !== getNightDate(new Date(time));
+}
+
+/** Turns `GET /alerts` into messages. It emits an alert at every poll until it has been shown. */
+export class PollingPushGateway implements PushGateway {
+  private handler: MessageHandler | undefined;
+
+  constructor(private readonly dependencies: PushGatewayDependencies) {}
+
+  /** The token records the user's consent and never leaves the phone. */
+  async register(): Promise<string | null> {
+    const { notifications, generateUuid } = this.dependencies;
+    return (await notifications.requestPermission()) === 'granted' ? generateUuid() : null;
+  }
+
+  onMessage(handler: MessageHandler): void {
+    this.handler = handler;
+  }
+
+  async poll(): Promise<void> {
+    const { bulletins, localization, profile, getCurrentTime } = this.dependencies;
+    const farm = profile.getValue();
+    const language = localization.getLanguage();
+    if (!farm) return;
+
+    // The server lists the most urgent alert first.
+    for (const alert of (await bulletins.fetchAlerts(farm)).alerts) {
+      const isObsolete = profile.getValue() !== farm || localization.getLanguage() !== language;
+      if (isObsolete) return;
+      if (this.isPending(createAlertRecord(alert, farm, getCurrentTime()))) {
+        await this.handler?.(alert);
+      }
+    }
+  }
+
+  private isPending(record: AlertRecord): boolean {
+    const wasShown = this.dependencies
+      .listShownNotifications()
+      .some(shownRecord => isDuplicateRecord(record, shownRecord));
+    return !wasShown && !isFrostOfOtherNight(record);
+  }
+}

@@ -1,0 +1,114 @@
+import { hazardTypeSchema } from '@rugiada/contract';
+import { differenceBy, unionBy } from 'es-toolkit';
+
+import type { Clock } from '@/device/adapters';
+
+import { createStoredListSchema, type StorageService } from '../storage.service';
+import type { LocalNotification, NotificationAdapter } from './alertAdapters';
+import {
+  type AlertRecord,
+  alertRecordSchema,
+  dropExpiredRecords,
+  getRecordId,
+} from './alertRecord';
+import { getNotificationType, isFrostType } from './alertTypes';
+import type { InboxService } from './inbox.service';
+import { isSilentAlert } from './nightHours';
+import { isWithinLimits } from './notificationRules';
+
+/**
+ * Requests notifications from the system and records those that it accepted.
+ * The caller serializes the calls.
+ */
+export interface NotifierService {
+  listShownNotifications(): AlertRecord[];
+  /** Does nothing if the limits do not allow `record`. */
+  showNotification(record: AlertRecord): Promise<void>;
+  /** Makes `records` the only scheduled notifications. */
+  replaceSchedule(records: AlertRecord[]): Promise<void>;
+  /** Records the scheduled notifications whose time has passed as shown, and lists them in the inbox. */
+  recordDueNotifications(): Promise<void>;
+}
+
+interface NotifierServiceDependencies {
+  clock: Clock;
+  inbox: InboxService;
+  notifications: NotificationAdapter;
+  storage: StorageService;
+}
+
+function createLocalNotification(record: AlertRecord): LocalNotification {
+  const { type, title, body } = record.alert;
+  const isHazard = hazardTypeSchema.safeParse(getNotificationType(type)).success;
+  return {
+    id: getRecordId(record),
+    title,
+    body,
+    channel: isHazard ? 'weather' : 'crops',
+    isSilent: isSilentAlert(record.alert, new Date(record.time)),
+  };
+}
+
+export function createNotifierService({
+  clock,
+  inbox,
+  notifications,
+  storage,
+}: NotifierServiceDependencies): NotifierService {
+  const schema = createStoredListSchema(alertRecordSchema);
+  const shownRecords = storage.defineValue({ key: 'shownNotifications', schema, defaultValue: [] });
+  const scheduledRecords = storage.defineValue({
+    key: 'scheduledNotifications',
+    schema,
+    defaultValue: [],
+  });
+
+  function addShownRecord(record: AlertRecord): Promise<void> {
+    return shownRecords.update(records =>
+      dropExpiredRecords(unionBy(records, [record], getRecordId), clock.getCurrentTime())
+    );
+  }
+
+  function removeScheduledRecord(record: AlertRecord): Promise<void> {
+    return scheduledRecords.update(records => differenceBy(records, [record], getRecordId));
+  }
+
+  async function showNotification(record: AlertRecord): Promise<void> {
+    // A scheduled frost notification reserves its share of the daily limit against other types.
+    const reservedRecords = isFrostType(record.alert.type) ? [] : scheduledRecords.getValue();
+    if (!isWithinLimits(record, [...shownRecords.getValue(), ...reservedRecords])) return;
+    await notifications.show(createLocalNotification(record));
+    await addShownRecord(record);
+  }
+
+  async function replaceSchedule(records: AlertRecord[]): Promise<void> {
+    for (const record of differenceBy(scheduledRecords.getValue(), records, getRecordId)) {
+      await notifications.cancel(getRecordId(record));
+      await removeScheduledRecord(record);
+    }
+    // Unchanged records are requested again, because a force stop on Android deletes their alarms.
+    for (const record of records) {
+      await notifications.schedule(createLocalNotification(record), new Date(record.time));
+      await scheduledRecords.update(storedRecords => unionBy([record], storedRecords, getRecordId));
+    }
+  }
+
+  async function recordDueNotifications(): Promise<void> {
+    const currentTime = clock.getCurrentTime();
+    const dueRecords = scheduledRecords
+      .getValue()
+      .filter(({ time }) => new Date(time) <= currentTime);
+    for (const record of dueRecords) {
+      await addShownRecord(record);
+      await inbox.addEntry(record);
+      await removeScheduledRecord(record);
+    }
+  }
+
+  return {
+    listShownNotifications: shownRecords.getValue,
+    showNotification,
+    replaceSchedule,
+    recordDueNotifications,
+  };
+}

@@ -1,0 +1,7 @@
+import { type Crop, PEST_CODES, type PestCode } from '@rugiada/contract';
+
+import { getRiskCrop } from './risks';
+
+export function listPestCodes(crop: Crop): PestCode[] {
+  return PEST_CODES.filter(code => getRiskCrop(code) === crop);
+}
