@@ -7,6 +7,8 @@ interface ButtonPairProps {
   cancelLabel: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Applies to the confirm button. */
+  isBusy?: boolean;
   onCancel: () => void;
   onConfirm: () => void;
 }
@@ -16,6 +18,7 @@ export function ButtonPair({
   cancelLabel,
   confirmLabel,
   isDestructive = false,
+  isBusy,
   onCancel,
   onConfirm,
 }: ButtonPairProps): ReactElement {
@@ -25,6 +28,7 @@ export function ButtonPair({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
+        isBusy={isBusy}
         onPress={onConfirm}
         style={styles.button}
       />

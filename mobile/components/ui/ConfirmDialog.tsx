@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,8 @@ export interface ConfirmDialogContent {
   isDestructive?: boolean;
 }
 
-interface ConfirmDialogProps extends ConfirmDialogContent {
+interface ConfirmDialogProps extends ConfirmDialogContent, PropsWithChildren {
+  isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   onDismiss: () => void;
@@ -31,6 +32,7 @@ export function ConfirmDialog({
   message,
   cancelLabel,
   onDismiss,
+  children,
   ...buttonProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -48,6 +50,7 @@ export function ConfirmDialog({
         </AppText>
         <AppText style={styles.text}>{message}</AppText>
       </View>
+      {children}
       <ButtonPair cancelLabel={cancelLabel ?? t('common.cancel')} {...buttonProps} />
     </ModalOverlay>
   );
