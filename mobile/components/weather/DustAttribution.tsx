@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+
+/** The Copernicus licence requires this credit wherever the dust forecast is displayed. */
+export function DustAttribution(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AppText variant="caption" style={styles.text}>
+      {t('weather.dustSource')}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { marginTop: -14, textAlign: 'center' },
+});

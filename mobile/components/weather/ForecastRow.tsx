@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ForecastDay } from '@rugiada/contract';
+import { compact, upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CellText } from '@/components/ui/CellText';
+import { Pictogram, type PictogramName } from '@/components/ui/Pictogram';
+import { Touchable } from '@/components/ui/Touchable';
+import { useColors } from '@/contexts/PaletteContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
+import { useFormatters } from '@/hooks/useFormatters';
+import { FONTS } from '@/theme/typography';
+import { isModelEstimate } from '@/utils/forecastDates';
+import { MISSING_VALUE_TEXT } from '@/utils/formatters';
+
+import { ConditionIcon } from './ConditionIcon';
+import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
+
+interface ForecastRowProps {
+  day: Omit<ForecastDay, 'source'>;
+  temperatureScale: TemperatureRange;
+}
+
+function Measurement({ icon, text }: { icon: PictogramName; text: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.measurement}>
+      <Pictogram name={icon} size={15} color={colors.textCaption} />
+      <AppText variant="caption">{text}</AppText>
+    </View>
+  );
+}
+
+/** One day's weather. Opens that day's hazards. */
+export function ForecastRow({ day, temperatureScale }: ForecastRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currentDate = useCurrentDate();
+  const { formatDate, formatTemperature, formatRain, formatWindSpeed } = useFormatters();
+  const { date, tMin, tMax, humidityPct, weatherCondition } = day;
+  const isEstimate = isModelEstimate(date, currentDate);
+  const texts = {
+    minimum: formatTemperature(tMin),
+    maximum: formatTemperature(tMax),
+    rain: formatRain(day.rainMm),
+    gusts: formatWindSpeed(day.windGustKmh),
+    humidity: humidityPct === null ? MISSING_VALUE_TEXT : `${Math.round(humidityPct)}%`,
+  };
+  const labelParts = [
+    upperFirst(formatDate(date, 'EEEE d MMMM')),
+    isEstimate && upperFirst(t('terms.modelEstimate')),
+    weatherCondition && t(`weather.condition.${weatherCondition}`),
+    t('weather.forecast.valuesLabel', texts),
+  ];
+
+  return (
+    <Touchable
+      aria-label={compact(labelParts).join('. ')}
+      onPress={() => navigation.navigate('HazardDay', { date })}
+      style={styles.container}
+    >
+      <View style={styles.temperatures}>
+        <CellText variant="label" style={styles.day}>
+          {upperFirst(date === currentDate ? t('common.today') : formatDate(date, 'EEE d'))}
+        </CellText>
+        <ConditionIcon condition={weatherCondition} />
+        <CellText variant="body" style={styles.temperature}>
+          {texts.minimum}
+        </CellText>
+        <TemperatureBar
+          range={tMin !== null && tMax !== null ? { minC: tMin, maxC: tMax } : undefined}
+          scale={temperatureScale}
+        />
+        <CellText variant="label" style={styles.temperature}>
+          {texts.maximum}
+        </CellText>
+      </View>
+      <View style={styles.measurements}>
+        <Measurement icon="water" text={texts.rain} />
+        <Measurement icon="weather-windy" text={texts.gusts} />
+        <Measurement icon="water-percent" text={texts.humidity} />
+        {isEstimate && (
+          <AppText variant="caption" style={styles.estimate}>
+            {t('weather.estimate.rowCaption')}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 4, paddingVertical: 10 },
+  temperatures: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  day: { width: 62 },
+  temperature: { width: 32, textAlign: 'right' },
+  measurements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  measurement: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  estimate: { marginLeft: 'auto', fontFamily: FONTS.italic },
+});
