@@ -2,7 +2,7 @@ import { LANGUAGES, positionQuerySchema } from '@rugiada/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import { z } from 'zod';
 
-import { DATE_ORDERS } from '../stations/csv/timestamps';
+import { DATE_ORDERS } from '../stations/timestamps';
 
 /** Adapts a schema to commander, which prefixes the message with the option and its value. */
 export function createArgumentParser<Value>(schema: z.ZodType<Value>): (text: string) => Value {

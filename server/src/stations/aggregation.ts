@@ -1,8 +1,9 @@
 import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { clamp, countBy, identity, maxBy, mean, round, sum } from 'es-toolkit';
+import { clamp, countBy, identity, maxBy, mean, sum } from 'es-toolkit';
 
 import {
-  createEmptyValues,
+  createEmptyStationHour,
+  roundValue,
   STATION_VARIABLES,
   type StationHour,
   type StationReading,
@@ -14,7 +15,7 @@ const MIN_INTERVAL_MINUTES = 5;
 /** A gap of this many intervals allows for clock jitter, but not for a missing reading. */
 const MAX_GAP_INTERVAL_RATIO = 1.5;
 
-export const VALUE_DECIMAL_PLACES = 2;
+type Timestamped = Pick<StationReading, 'timeMs'>;
 
 /** The variables that describe the whole hour. The others take the hour's last reading. */
 const PERIOD_AGGREGATORS: Partial<Record<StationVariable, (values: number[]) => number>> = {
@@ -28,14 +29,14 @@ export function getHourEndMs(timeMs: number): number {
   return Math.ceil(timeMs / millisecondsInHour) * millisecondsInHour;
 }
 
-function listGapsMs(readings: StationReading[]): number[] {
+function listGapsMs(readings: Timestamped[]): number[] {
   return readings
     .map(({ timeMs }, index) => timeMs - (readings[index - 1]?.timeMs ?? timeMs))
     .slice(1);
 }
 
 /** Returns the most frequent gap between ascending readings; the shortest one wins a tie. */
-export function findReadingInterval(readings: StationReading[]): {
+export function findReadingInterval(readings: Timestamped[]): {
   intervalMinutes: number;
   occurrenceCount: number;
 } {
@@ -46,7 +47,7 @@ export function findReadingInterval(readings: StationReading[]): {
 }
 
 /** Returns the longest gap between two of these readings that is not an outage. */
-export function calculateMaxGapMs(readings: StationReading[]): number {
+export function calculateMaxGapMs(readings: Timestamped[]): number {
   const { intervalMinutes } = findReadingInterval(readings);
   const clampedMinutes = clamp(intervalMinutes, MIN_INTERVAL_MINUTES, minutesInHour);
   return clampedMinutes * millisecondsInMinute * MAX_GAP_INTERVAL_RATIO;
@@ -59,7 +60,7 @@ function hasOutage(hourReadings: StationReading[], maxGapMs: number): boolean {
 }
 
 function aggregateHour(timeMs: number, readings: StationReading[], maxGapMs: number): StationHour {
-  const hour: StationHour = { timeMs, ...createEmptyValues(), partialVariables: [] };
+  const hour = createEmptyStationHour(timeMs);
   for (const variable of STATION_VARIABLES) {
     const validReadings = readings.filter(reading => reading[variable] !== null);
     const lastReading = validReadings.at(-1);
@@ -73,7 +74,7 @@ function aggregateHour(timeMs: number, readings: StationReading[], maxGapMs: num
     const isPartial = aggregate
       ? hasOutage(validReadings, maxGapMs)
       : timeMs - lastReading.timeMs > maxGapMs;
-    hour[variable] = round(value, VALUE_DECIMAL_PLACES);
+    hour[variable] = roundValue(value);
     if (isPartial) {
       hour.partialVariables.push(variable);
     }

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 export const STATION_VARIABLES = [
   'temperatureC',
   'relativeHumidityPct',
@@ -30,6 +32,15 @@ export function createEmptyValues(): StationValues {
     windSpeedKmh: null,
     windGustKmh: null,
   };
+}
+
+export function createEmptyStationHour(timeMs: number): StationHour {
+  return { timeMs, ...createEmptyValues(), partialVariables: [] };
+}
+
+/** Rounds to 2 decimal places, which is finer than any sensor. */
+export function roundValue(value: number): number {
+  return round(value, 2);
 }
 
 /** Returns the colder, wetter or windier of two values. */

@@ -1,6 +1,6 @@
-import { round } from 'es-toolkit';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { StationReading, StationVariable } from './readings';
+import { roundValue, type StationReading, type StationVariable } from './readings';
 
 /**
  * Wider than the district's records, and narrow enough to exclude what failed sensors send:
@@ -17,6 +17,9 @@ const VALID_RANGES = {
 
 export const MAX_TEMPERATURE_DEVIATION_C = 15;
 
+/** How far a station's clock may differ from the server's. */
+export const MAX_CLOCK_SKEW_MS = 10 * millisecondsInMinute;
+
 export type Quantity = StationVariable | 'dailyRainMm';
 
 /** Returns the reason for rejecting `value`, or undefined when it is in range. */
@@ -24,7 +27,11 @@ export function findRangeError(quantity: Quantity, value: number): string | unde
   const { min, max, unit } = VALID_RANGES[quantity];
   return value >= min && value <= max
     ? undefined
-    : `must be between ${min} and ${max} ${unit}, received ${round(value, 2)} ${unit}`;
+    : `must be between ${min} and ${max} ${unit}, received ${roundValue(value)} ${unit}`;
+}
+
+export function isInFuture(timeMs: number, currentTime: Date): boolean {
+  return timeMs > currentTime.getTime() + MAX_CLOCK_SKEW_MS;
 }
 
 export function isTemperatureOutlier(

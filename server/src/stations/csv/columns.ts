@@ -101,12 +101,6 @@ function assertNoUnknownUnit(labels: string[], variable: StationVariable): void 
   }
 }
 
-export function hasValueColumn(labels: string[]): boolean {
-  return Object.values(COLUMN_FORMATS).some(({ namePattern }) =>
-    labels.some(label => namePattern.test(normalizeLabel(label)))
-  );
-}
-
 export function findValueColumns(labels: string[]): ValueColumn[] {
   return STATION_VARIABLES.flatMap(variable => {
     const columns = findMatchingColumns(labels, variable);

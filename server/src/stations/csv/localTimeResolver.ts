@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { uniq } from 'es-toolkit';
 
-import { getUtcOffsetMs } from '../localTime';
+import { getUtcOffsetMs } from '../../calendar';
 
 /** Returns no instant in the hour that March skips, and two in the hour that October repeats. */
 function listInstantsMs(wallClockMs: number): number[] {

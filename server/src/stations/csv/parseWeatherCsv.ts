@@ -8,16 +8,20 @@ import { parseRows, type Rejection } from './rows';
 import { assertHourlyResolution, assertRainPerInterval } from './seriesChecks';
 import { findHeader } from './table';
 import { createTimeline, type FileReading } from './timeline';
-import { type DateOrder, inferDateOrder } from './timestamps';
+import type { DateOrder } from '../timestamps';
+import { resolveDateOrder } from './dateOrder';
 
 export interface WeatherCsvOptions {
   dateOrder?: DateOrder;
+  /** When set, later rows are rejected. */
+  currentTime?: Date;
 }
 
 export interface WeatherCsv {
   /** In ascending order; never empty. */
   stationHours: StationHour[];
-  columns: { variable: StationVariable; label: string; unit: string; acceptedCount: number }[];
+  lastReadingMs: number;
+  columns: { variable: StationVariable; index: number; unit: string; acceptedCount: number }[];
   /** In line order. */
   rejections: Rejection[];
 }
@@ -37,24 +41,25 @@ export function parseWeatherCsv(content: Buffer, options: WeatherCsvOptions = {}
   const rejections: Rejection[] = [];
   const header = findHeader(content);
   const rows = parseRows(content, header, rejections);
-  const dateOrder = options.dateOrder ?? (header.isItalian ? 'dmy' : inferDateOrder(rows));
-  const readings = createTimeline(rows, { dateOrder, isUtc: header.isUtc }, rejections);
+  const dateOrder = resolveDateOrder(rows, options.dateOrder ?? header.dateOrder);
+  const readings = createTimeline(rows, { ...options, dateOrder, isUtc: header.isUtc }, rejections);
   assertHourlyResolution(readings);
   assertRainPerInterval(readings);
   rejectTemperatureSpikes(readings, rejections);
   rejections.sort((first, second) => first.lineNumber - second.lineNumber);
 
   const stationHours = aggregateReadings(readings);
-  if (stationHours.length === 0) {
+  const lastReading = readings.at(-1);
+  if (!lastReading || stationHours.length === 0) {
     const [rejection] = rejections;
     const cause = rejection ? `; line ${rejection.lineNumber}: ${rejection.reason}` : '';
     throw new UsageError(`no valid value below the header on line ${header.lineNumber}${cause}`);
   }
-  const columns = header.valueColumns.map(({ variable, label, unit }) => ({
+  const columns = header.valueColumns.map(({ variable, index, unit }) => ({
     variable,
-    label,
+    index,
     unit: unit.symbol,
     acceptedCount: sumBy(readings, reading => Number(reading[variable] !== null)),
   }));
-  return { stationHours, columns, rejections };
+  return { stationHours, lastReadingMs: lastReading.timeMs, columns, rejections };
 }

@@ -4,7 +4,7 @@ import { createEmptyValues, type StationValues } from '../readings';
 import { findRangeError } from '../validation';
 import { normalizeLabel, type ValueColumn } from './columns';
 import { type TableHeader, visitDataRows } from './table';
-import { parseTimestamp, type Timestamp } from './timestamps';
+import { parseTimestamp, type Timestamp } from '../timestamps';
 
 /** A value or a whole row that was left out. */
 export interface Rejection {
@@ -22,7 +22,7 @@ const MAX_QUOTED_FIELD_LENGTH = 40;
 const MISSING_VALUE_PATTERN = /^(-*|#?n[./]?[ad]\.?|nan|null|-9999?([.,]0+)?)$/i;
 
 /** No valid value reaches 1,000, so a point or a comma is always the decimal separator. */
-const NUMBER_PATTERN = /^([-+−]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?)(\D*)$/i;
+const NUMBER_PATTERN = /^([-+−]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?)([^\d()+−-]*)$/i;
 
 function quoteField(text: string): string {
   return JSON.stringify(truncate(text, { length: MAX_QUOTED_FIELD_LENGTH }));
@@ -66,7 +66,7 @@ function parseValues(
 export function parseRows(content: Buffer, header: TableHeader, rejections: Rejection[]): Row[] {
   const rows: Row[] = [];
   const columnCount = header.labels.length;
-  visitDataRows(content, header, (fields, lineNumber) => {
+  visitDataRows(content, header, ({ fields, lineNumber }) => {
     const reject = (reason: string): void => void rejections.push({ lineNumber, reason });
     const text = header.timestampIndexes.map(index => fields[index]?.trim()).join(' ');
     const timestamp = parseTimestamp(text);

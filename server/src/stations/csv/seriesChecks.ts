@@ -2,7 +2,7 @@ import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 
 import { UsageError } from '../../errors';
 import { findReadingInterval } from '../aggregation';
-import { getLocalDayIndex } from '../localTime';
+import { getRainDayIndex } from '../rainDay';
 import type { StationReading } from '../readings';
 
 /** Rain per interval does not repeat one non-zero value for this long without ever falling. */
@@ -20,7 +20,7 @@ export function assertHourlyResolution(readings: StationReading[]): void {
 }
 
 function isNearMidnight(timeMs: number): boolean {
-  return getLocalDayIndex(timeMs - millisecondsInHour - 1) !== getLocalDayIndex(timeMs);
+  return getRainDayIndex(timeMs - millisecondsInHour) !== getRainDayIndex(timeMs + 1);
 }
 
 /** A counter rises in steps, holds its value when the rain stops, and falls only at midnight. */

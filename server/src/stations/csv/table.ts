@@ -1,7 +1,8 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 
-import { findValueColumns, hasValueColumn, normalizeLabel, type ValueColumn } from './columns';
+import { findValueColumns, normalizeLabel, type ValueColumn } from './columns';
 import { UsageError } from '../../errors';
+import type { DateOrder } from '../timestamps';
 
 export interface TableHeader {
   delimiter: string;
@@ -10,7 +11,8 @@ export interface TableHeader {
   /** The timestamp column, or the date column followed by the time column. */
   timestampIndexes: number[];
   valueColumns: ValueColumn[];
-  isItalian: boolean;
+  /** Day first when the labels are Italian. */
+  dateOrder: DateOrder | undefined;
   /** The label declares UTC, as `time_utc` does. */
   isUtc: boolean;
 }
@@ -34,7 +36,12 @@ const PARSER_OPTIONS: Options = {
   skip_records_with_empty_values: true,
 };
 
-type RowVisitor = (fields: string[], lineNumber: number) => void;
+interface CsvRow {
+  fields: string[];
+  lineNumber: number;
+}
+
+type RowVisitor = (row: CsvRow) => void;
 
 /** Visits rows without collecting them, since a large export has millions of unused fields. */
 function visitRows(content: Buffer, options: Options, visitRow: RowVisitor): void {
@@ -43,7 +50,7 @@ function visitRows(content: Buffer, options: Options, visitRow: RowVisitor): voi
       ...PARSER_OPTIONS,
       ...options,
       on_record: (fields, { lines }) => {
-        visitRow(fields, lines);
+        visitRow({ fields, lineNumber: lines });
         return null;
       },
     });
@@ -52,17 +59,15 @@ function visitRows(content: Buffer, options: Options, visitRow: RowVisitor): voi
   }
 }
 
-function parseHeader(
-  fields: string[],
-  lineNumber: number,
-  delimiter: string
-): TableHeader | undefined {
-  const labels = fields.map(field => field.trim());
+function parseHeader({ fields, lineNumber }: CsvRow, delimiter: string): TableHeader | undefined {
+  // A Latin-1 accent decodes as U+FFFD, which would garble the label in messages.
+  const labels = fields.map(field => field.replaceAll('\uFFFD', '').trim());
   const names = labels.map(normalizeLabel);
   const timestampNames = [DATE_LABEL_PATTERN, TIME_LABEL_PATTERN].flatMap(
     pattern => names.find(name => pattern.test(name)) ?? []
   );
-  if (timestampNames.length === 0 || !hasValueColumn(labels)) {
+  const valueColumns = timestampNames.length > 0 ? findValueColumns(labels) : [];
+  if (valueColumns.length === 0) {
     return undefined;
   }
   return {
@@ -70,22 +75,33 @@ function parseHeader(
     lineNumber,
     labels,
     timestampIndexes: timestampNames.map(name => names.indexOf(name)),
-    valueColumns: findValueColumns(labels),
-    isItalian: timestampNames.some(name => ITALIAN_LABEL_PATTERN.test(name)),
+    valueColumns,
+    dateOrder: timestampNames.some(name => ITALIAN_LABEL_PATTERN.test(name)) ? 'dmy' : undefined,
     isUtc: timestampNames.some(name => UTC_LABEL_PATTERN.test(name)),
   };
+}
+
+/** Some loggers write the units on a row of their own, directly below the labels. */
+function applyUnitRow(header: TableHeader, row: CsvRow | undefined): TableHeader {
+  const indexes = [...header.timestampIndexes, ...header.valueColumns.map(column => column.index)];
+  if (!row || indexes.some(index => /\d/.test(row.fields[index] ?? ''))) {
+    return header;
+  }
+  const labels = header.labels.map((label, index) => `${label} (${row.fields[index] ?? ''})`);
+  return { ...header, lineNumber: row.lineNumber, valueColumns: findValueColumns(labels) };
 }
 
 /** Finds the header row below any title rows, and with it the delimiter. */
 export function findHeader(content: Buffer): TableHeader {
   for (const delimiter of DELIMITERS) {
-    let header: TableHeader | undefined;
+    const rows: CsvRow[] = [];
     const options = { delimiter, to_line: MAX_HEADER_LINE_NUMBER, skip_records_with_error: true };
-    visitRows(content, options, (fields, lineNumber) => {
-      header ??= parseHeader(fields, lineNumber, delimiter);
-    });
-    if (header) {
-      return header;
+    visitRows(content.subarray(0, MAX_RECORD_BYTES), options, row => rows.push(row));
+    for (const [index, row] of rows.entries()) {
+      const header = parseHeader(row, delimiter);
+      if (header) {
+        return applyUnitRow(header, rows[index + 1]);
+      }
     }
   }
   throw new UsageError(

@@ -1,16 +1,18 @@
 import { DISTRICT_TIME_ZONE } from '../../calendar';
 import type { StationReading } from '../readings';
+import { isInFuture } from '../validation';
 import { createLocalTimeResolver } from './localTimeResolver';
 import type { Rejection, Row } from './rows';
-import { type DateOrder, getWallClockMs } from './timestamps';
+import { type DateOrder, getWallClockMs } from '../timestamps';
 
 export interface FileReading extends StationReading {
   lineNumber: number;
 }
 
-interface TimeFormat {
+interface TimelineOptions {
   dateOrder: DateOrder;
   isUtc: boolean;
+  currentTime?: Date;
 }
 
 function isNewestFirst(rows: Row[], dateOrder: DateOrder): boolean {
@@ -20,24 +22,30 @@ function isNewestFirst(rows: Row[], dateOrder: DateOrder): boolean {
   return firstMs !== undefined && lastMs !== undefined && firstMs > lastMs;
 }
 
-function resolveTimes(rows: Row[], format: TimeFormat, rejections: Rejection[]): FileReading[] {
+function resolveTimes(
+  rows: Row[],
+  options: TimelineOptions,
+  rejections: Rejection[]
+): FileReading[] {
   const resolveLocalTime = createLocalTimeResolver();
   const resolveTime = ({ timestamp }: Row): number | undefined => {
-    const wallClockMs = getWallClockMs(timestamp, format.dateOrder);
+    const wallClockMs = getWallClockMs(timestamp, options.dateOrder);
     if (wallClockMs === undefined) {
       return undefined;
     }
-    const isLocal = timestamp.utcOffsetMs === undefined && !format.isUtc;
+    const isLocal = timestamp.utcOffsetMs === undefined && !options.isUtc;
     return isLocal ? resolveLocalTime(wallClockMs) : wallClockMs - (timestamp.utcOffsetMs ?? 0);
   };
 
   const readings: FileReading[] = [];
-  for (const row of isNewestFirst(rows, format.dateOrder) ? rows.toReversed() : rows) {
+  for (const row of isNewestFirst(rows, options.dateOrder) ? rows.toReversed() : rows) {
     const { lineNumber, timestamp, values } = row;
     const timeMs = resolveTime(row);
     if (timeMs === undefined) {
       const reason = `timestamp "${timestamp.text}" does not exist in ${DISTRICT_TIME_ZONE}`;
       rejections.push({ lineNumber, reason });
+    } else if (options.currentTime && isInFuture(timeMs, options.currentTime)) {
+      rejections.push({ lineNumber, reason: `timestamp "${timestamp.text}" is in the future` });
     } else {
       readings.push({ lineNumber, timeMs, ...values });
     }
@@ -48,10 +56,10 @@ function resolveTimes(rows: Row[], format: TimeFormat, rejections: Rejection[]):
 /** Returns one reading per instant in ascending order, and appends the rest to `rejections`. */
 export function createTimeline(
   rows: Row[],
-  format: TimeFormat,
+  options: TimelineOptions,
   rejections: Rejection[]
 ): FileReading[] {
-  const readings = resolveTimes(rows, format, rejections);
+  const readings = resolveTimes(rows, options, rejections);
   readings.sort((first, second) => first.timeMs - second.timeMs);
   const timeline: FileReading[] = [];
   for (const reading of readings) {

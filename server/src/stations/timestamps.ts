@@ -1,7 +1,5 @@
 import { millisecondsInMinute, millisecondsInSecond, minutesInHour } from 'date-fns/constants';
 
-import { UsageError } from '../../errors';
-
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -18,13 +16,45 @@ export interface Timestamp {
   utcOffsetMs: number | undefined;
 }
 
-const MONTH_COUNT = 12;
 const TWO_DIGIT_YEAR_BASE = 2000;
 
-const YEAR_FIRST_DATE_PATTERN = /^((?:19|20)\d\d)[-/.](\d\d?)[-/.](\d\d?)(?:t|,?\s+)(.+)$/i;
-const YEAR_LAST_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d),?\s+(.+)$/;
+const DATE_FORMATS: { pattern: RegExp; fixedOrder?: DateOrder }[] = [
+  {
+    // 2026-04-03
+    pattern:
+      /^(?<year>(19|20)\d\d)[-/.](?<first>\d\d?)[-/.](?<second>\d\d?)(t|,?\s+)(?<time>\d.*)/i,
+    fixedOrder: 'mdy',
+  },
+  {
+    // 03/04/2026 or 4/3/26
+    pattern: /^(?<first>\d\d?)[-/](?<second>\d\d?)[-/](?<year>(19|20)?\d\d),?\s+(?<time>\d.*)/,
+  },
+  {
+    // 03.04.2026
+    pattern: /^(?<first>\d\d?)\.(?<second>\d\d?)\.(?<year>(19|20)?\d\d),?\s+(?<time>\d.*)/,
+    fixedOrder: 'dmy',
+  },
+  {
+    // 3-apr-26 or 3 aprile 2026
+    pattern: /^(?<first>\d\d?)\W+(?<second>[a-z]+)\W+(?<year>(19|20)?\d\d),?\s+(?<time>\d.*)/i,
+    fixedOrder: 'dmy',
+  },
+  {
+    // April 3, 2026
+    pattern: /^(?<first>[a-z]+)\W+(?<second>\d\d?),\s+(?<year>(19|20)\d\d),?\s+(?<time>\d.*)/i,
+    fixedOrder: 'mdy',
+  },
+];
+
+/** English and Italian. */
+const MONTH_NAME_PATTERNS =
+  'jan|gen feb mar apr may|mag jun|giu jul|lug aug|ago sep|set oct|ott nov dec|dic'
+    .split(' ')
+    .map(prefixes => new RegExp(`^(${prefixes})`, 'i'));
+
+/** Hour, minute, second, AM or PM, and the remaining text. Italian also writes 14:30 as 14.30. */
 const TIME_PATTERN =
-  /^(\d\d?)(?:[:.]([0-5]\d)(?:[:.]([0-5]\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?m?\.?)?\s*(.*)$/i;
+  /^(\d\d?)(?:(?::|\.(?=\d\d))([0-5]?\d)(?:[:.]([0-5]?\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?m?\.?)?\s*(.*)$/i;
 const UTC_OFFSET_PATTERN = /^(?:z|utc|gmt)?(?:([+-])(0\d|1[0-4]):?([0-5]\d)?)?$/i;
 
 function convertToMs(hours: number, minutes = '0', seconds = '0'): number {
@@ -51,52 +81,27 @@ function parseTime(text: string): Pick<Timestamp, 'timeOfDayMs' | 'utcOffsetMs'>
     : undefined;
 }
 
-export function parseTimestamp(text: string): Timestamp | undefined {
-  const yearFirstMatch = YEAR_FIRST_DATE_PATTERN.exec(text);
-  if (yearFirstMatch) {
-    const [, year, month, day, timeText = ''] = yearFirstMatch;
-    const time = parseTime(timeText);
-    return (
-      time && {
-        text,
-        year: Number(year),
-        firstField: Number(month),
-        secondField: Number(day),
-        fixedOrder: 'mdy',
-        ...time,
-      }
-    );
-  }
-  const [, first, separator, second, year = '', timeText = ''] =
-    YEAR_LAST_DATE_PATTERN.exec(text) ?? [];
-  const time = parseTime(timeText);
-  return (
-    time && {
-      text,
-      year: Number(year) + (year.length === 2 ? TWO_DIGIT_YEAR_BASE : 0),
-      firstField: Number(first),
-      secondField: Number(second),
-      fixedOrder: separator === '.' ? 'dmy' : undefined,
-      ...time,
-    }
-  );
+function parseMonthName(name: string): number {
+  return MONTH_NAME_PATTERNS.findIndex(pattern => pattern.test(name)) + 1;
 }
 
-/** Infers the date order from a field above 12, and throws when the dates do not decide it. */
-export function inferDateOrder(rows: { lineNumber: number; timestamp: Timestamp }[]): DateOrder {
-  const affectedRows = rows.filter(
-    ({ timestamp }) => !timestamp.fixedOrder && timestamp.firstField !== timestamp.secondField
-  );
-  const isDayFirst = affectedRows.some(row => row.timestamp.firstField > MONTH_COUNT);
-  const isMonthFirst = affectedRows.some(row => row.timestamp.secondField > MONTH_COUNT);
-  const [example] = affectedRows;
-  if (example && isDayFirst === isMonthFirst) {
-    throw new UsageError(
-      `the file's dates do not determine whether the day or the month comes first (line ` +
-        `${example.lineNumber}: "${example.timestamp.text}"); pass --date-order dmy or --date-order mdy`
-    );
+export function parseTimestamp(text: string): Timestamp | undefined {
+  for (const { pattern, fixedOrder } of DATE_FORMATS) {
+    const { year = '', first = '', second = '', time } = pattern.exec(text)?.groups ?? {};
+    const timeOfDay = time && parseTime(time);
+    if (timeOfDay) {
+      return {
+        text,
+        year: Number(year) + (year.length === 2 ? TWO_DIGIT_YEAR_BASE : 0),
+        firstField: Number(first) || parseMonthName(first),
+        secondField: Number(second) || parseMonthName(second),
+        fixedOrder,
+        timeOfDayMs: timeOfDay.timeOfDayMs,
+        utcOffsetMs: timeOfDay.utcOffsetMs,
+      };
+    }
   }
-  return isMonthFirst ? 'mdy' : 'dmy';
+  return undefined;
 }
 
 /** Returns the written date and time as if it were UTC, or undefined for a date such as 31 April. */
