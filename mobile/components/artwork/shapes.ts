@@ -22,7 +22,7 @@ export function strokePath(color: string, strokeWidth: number, pathData: string)
   return addOutline(color, strokeWidth, fillPath('none', pathData));
 }
 
-function formatEllipsePath([x, y]: Point, radiusX: number, radiusY: number): string {
+export function formatEllipsePath([x, y]: Point, radiusX: number, radiusY: number): string {
   const arc = `a${radiusX} ${radiusY} 0 1 0`;
   return `M${x - radiusX} ${y}${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0Z`;
 }
@@ -56,4 +56,8 @@ export function transformShapes(transform: string, shapes: Shape[]): Shape[] {
 /** Returns one copy of `shapes` for each of the SVG `transforms`. */
 export function repeatShapes(transforms: string[], shapes: Shape[]): Shape[] {
   return transforms.flatMap(transform => transformShapes(transform, shapes));
+}
+
+export function applyOpacity(opacity: number, shape: Shape): Shape {
+  return { ...shape, opacity };
 }
