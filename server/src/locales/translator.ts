@@ -33,10 +33,10 @@ export const getTranslator = memoize((language: Language): Translator => {
     translate,
     translateSentences: (keys, values) =>
       keys.map(key => upperFirst(translate(key, values))).join(' '),
-    getWeekdayValues: date => ({
+    getWeekdayValues: memoize((date: LocalDate) => ({
       day: formatWeekday(date),
       previousDay: formatWeekday(addCalendarDays(date, -1)),
-    }),
+    })),
     formatDate: date => `${formatWeekday(date)} ${formatDayAndMonth(date)}`,
   };
 });
@@ -53,16 +53,16 @@ function createTranslateFunction(language: Language): Translator['translate'] {
   });
   const numberFormat = new Intl.NumberFormat(tag, { signDisplay: 'negative' });
   const formatNumber = memoize((value: number) => numberFormat.format(value));
-  // A bulletin has hundreds of messages. Most have no placeholder and need only one lookup.
+  // A bulletin has hundreds of messages. Resolving a key costs more than interpolating it.
   const getTemplate = memoize((key: MessageKey) => i18n.t(key, { skipInterpolation: true }));
 
   return (key, values = {}) => {
     const template = getTemplate(key);
     if (!template.includes('{{')) return template;
-    const replace = mapValues(values, value =>
+    const formattedValues = mapValues(values, value =>
       typeof value === 'number' ? formatNumber(value) : value
     );
-    return i18n.t(key, { replace });
+    return i18n.services.interpolator.interpolate(template, formattedValues, language, {});
   };
 }
 

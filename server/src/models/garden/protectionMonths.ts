@@ -15,17 +15,22 @@ const FROST_MONTHS: Record<FrostClass, number[]> = {
 
 const MONTHS = range(1, monthsInYear + 1);
 
+function countMonthsBetween(startMonth: number, endMonth: number): number {
+  return (endMonth - startMonth + monthsInYear) % monthsInYear;
+}
+
 /** A crop is outdoors from each planting to the next harvest month, and while it is harvested. */
 function isOutdoors(
   { openGroundMonths, transplantMonths, harvestMonths }: Vegetable,
   month: number
 ): boolean {
   if (harvestMonths.includes(month)) return true;
-  return [...openGroundMonths, ...transplantMonths].some(plantingMonth => {
-    const countMonthsUntil = (laterMonth: number): number =>
-      (laterMonth - plantingMonth + monthsInYear) % monthsInYear;
-    return countMonthsUntil(month) <= Math.min(...harvestMonths.map(countMonthsUntil));
-  });
+  return [...openGroundMonths, ...transplantMonths].some(plantingMonth =>
+    harvestMonths.every(
+      harvestMonth =>
+        countMonthsBetween(plantingMonth, month) <= countMonthsBetween(plantingMonth, harvestMonth)
+    )
+  );
 }
 
 /** Returns the usual frost months of a crop, and `currentMonth` when a forecast frost harms it. */

@@ -52,7 +52,10 @@ function getHourLevel(hour: WeatherHour, defaults: Defaults): Level {
 }
 
 export function getHailLevel(timeline: Timeline, day: WeatherDay, defaults = BEST_CASE): Level {
-  const level = day.hours.map(hour => getHourLevel(hour, defaults)).reduce(getHigherLevel);
+  const level = day.hours.reduce<Level>(
+    (highest, hour) => getHigherLevel(highest, getHourLevel(hour, defaults)),
+    0
+  );
   const isPredictable = timeline.forecastDays.indexOf(day) < PREDICTABLE_DAY_COUNT;
   return isPredictable || level === 0 ? level : 1;
 }

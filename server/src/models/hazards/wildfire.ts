@@ -1,4 +1,5 @@
 import type { Level } from '@rugiada/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import { clamp, round, sumBy } from 'es-toolkit';
 
 import {
@@ -22,7 +23,7 @@ import { listTrailingHours, type Timeline, type WeatherDay } from '../weather/ti
 const INDEX_THRESHOLDS: LevelThresholds = [11.2, 21.3, 38];
 
 /** Noon in Central European Time. */
-const OBSERVATION_TIME_UTC = '11:00Z';
+const OBSERVATION_UTC_TIME_MS = 11 * millisecondsInHour;
 
 /** The values that replace missing inputs, to obtain the lowest and the highest level. Assumed. */
 const WET_SCENARIO = {
@@ -74,7 +75,7 @@ function simulateForecastIndices(timeline: Timeline, defaults: Defaults): number
 }
 
 function getFireWeather(timeline: Timeline, { date }: WeatherDay, defaults: Defaults): FireWeather {
-  const hours = listTrailingHours(timeline, Date.parse(`${date}T${OBSERVATION_TIME_UTC}`), 24);
+  const hours = listTrailingHours(timeline, Date.parse(date) + OBSERVATION_UTC_TIME_MS, 24);
   const noon = hours.at(-1);
   return {
     month: getMonth(date),

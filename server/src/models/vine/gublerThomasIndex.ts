@@ -25,6 +25,7 @@ export function getIndexConditions(
 ): IndexConditions {
   let runLength = 0;
   let favourableHourCount = 0;
+  let hasLethalHeat = false;
   for (const { temperatureC } of hours) {
     const isFavourable =
       temperatureC === null
@@ -33,8 +34,8 @@ export function getIndexConditions(
           temperatureC <= MAX_FAVOURABLE_TEMPERATURE_C;
     runLength = isFavourable ? runLength + 1 : 0;
     favourableHourCount = Math.max(favourableHourCount, runLength);
+    hasLethalHeat ||= (temperatureC ?? 0) >= LETHAL_TEMPERATURE_C;
   }
-  const hasLethalHeat = hours.some(hour => (hour.temperatureC ?? 0) >= LETHAL_TEMPERATURE_C);
   return { favourableHourCount, hasLethalHeat };
 }
 

@@ -1,6 +1,6 @@
 import { FORECAST_DAY_COUNT } from '@rugiada/contract';
 import { millisecondsInHour } from 'date-fns/constants';
-import { mean, memoize } from 'es-toolkit';
+import { mean } from 'es-toolkit';
 
 import {
   createHourlySeries,
@@ -99,11 +99,13 @@ function aggregateDay(
 }
 
 function aggregateTemperature(hours: WeatherHour[]): DailyTemperature | null {
-  const temperaturesC = hours.map(hour => hour.temperatureC);
-  const lowestTemperaturesC = hours.map(getLowestTemperatureC);
-  if (!hasAllValues(temperaturesC) || !hasAllValues(lowestTemperaturesC)) return null;
-  const minC = Math.min(...lowestTemperaturesC);
-  const maxC = Math.max(...temperaturesC);
+  let minC = Infinity;
+  let maxC = -Infinity;
+  for (const hour of hours) {
+    if (hour.temperatureC === null) return null;
+    minC = Math.min(minC, getLowestTemperatureC(hour) ?? hour.temperatureC);
+    maxC = Math.max(maxC, hour.temperatureC);
+  }
   return { minC, maxC, meanC: (minC + maxC) / 2 };
 }
 

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { isNotNil, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 import { listTrailingHours, sliceHours, type Timeline, type WeatherDay } from './timeline';
 import type { WeatherHour } from '../../weather/weatherHour';
@@ -17,6 +17,7 @@ const MAX_RELEVANT_EVENT_HOURS = 7 * 24;
 export interface WetnessEvent {
   startMs: number;
   wetHourCount: number;
+  trailingDryHourCount: number;
   /** Includes the dry hours that the event bridges. */
   meanTemperatureC: number;
 }
@@ -37,29 +38,25 @@ export function trackWetnessEvents(
   isEventStart: HourPredicate
 ): (WetnessEvent | null)[] {
   let event: WetnessEvent | null = null;
-  let dryHourCount = 0;
   return hours.map(hour => {
-    dryHourCount = isWetHour(hour) ? 0 : dryHourCount + 1;
-    if (dryHourCount >= EVENT_ENDING_DRY_HOUR_COUNT || hour.temperatureC === null) {
-      event = null;
-    } else if (event || isEventStart(hour)) {
-      event = extendEvent(event, hour, hour.temperatureC);
-    }
+    if (event || isEventStart(hour)) event = extendEvent(event, hour);
     return event;
   });
 }
 
-function extendEvent(
-  event: WetnessEvent | null,
-  hour: WeatherHour,
-  temperatureC: number
-): WetnessEvent {
+function extendEvent(event: WetnessEvent | null, hour: WeatherHour): WetnessEvent | null {
+  const { temperatureC } = hour;
+  const isWet = isWetHour(hour);
+  const trailingDryHourCount = isWet ? 0 : (event?.trailingDryHourCount ?? 0) + 1;
+  if (trailingDryHourCount === EVENT_ENDING_DRY_HOUR_COUNT || temperatureC === null) return null;
+
   const startMs = event?.startMs ?? hour.timeMs - millisecondsInHour;
   const hourCount = (hour.timeMs - startMs) / millisecondsInHour;
   const previousMeanC = event?.meanTemperatureC ?? 0;
   return {
     startMs,
-    wetHourCount: (event?.wetHourCount ?? 0) + (isWetHour(hour) ? 1 : 0),
+    wetHourCount: (event?.wetHourCount ?? 0) + (isWet ? 1 : 0),
+    trailingDryHourCount,
     meanTemperatureC: previousMeanC + (temperatureC - previousMeanC) / hourCount,
   };
 }
@@ -70,15 +67,19 @@ export function listDailyPeakEvents(
   isEventStart: HourPredicate,
   scoreEvent: (event: WetnessEvent) => number
 ): (WetnessEvent | undefined)[] {
-  const hourlyEvents = trackWetnessEvents(timeline.hours, isEventStart);
-  const wetHourEvents = {
+  const hourlyEvents = {
     startMs: timeline.startMs,
-    hours: timeline.hours.map((hour, index) => (isWetHour(hour) ? hourlyEvents[index] : null)),
+    hours: trackWetnessEvents(timeline.hours, isEventStart),
   };
+
   // Reversed, so that the later hour wins a tie and the event has its full length.
   return timeline.days.map(day =>
-    maxBy(sliceHours(wetHourEvents, day).filter(isNotNil).reverse(), scoreEvent)
+    maxBy(sliceHours(hourlyEvents, day).filter(endsInWetHour).reverse(), scoreEvent)
   );
+}
+
+function endsInWetHour(event: WetnessEvent | null): event is WetnessEvent {
+  return event?.trailingDryHourCount === 0;
 }
 
 /** False when an event that reaches into `day` may have begun during a gap in the data. */

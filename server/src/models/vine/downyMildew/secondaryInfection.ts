@@ -53,6 +53,7 @@ function getInfectionDegreeHours(hour: WeatherHour): number {
 function isSporulationNight(timeline: Timeline, day: WeatherDay): boolean {
   const darknessEndMs = day.startMs + DARKNESS_END_HOUR * millisecondsInHour;
   const darkHours = listTrailingHours(timeline, darknessEndMs, DARK_HOUR_COUNT);
+  if (!darkHours.some(isWetHour)) return false;
   return windowed(darkHours, SPORULATION_HOUR_COUNT).some(
     hours =>
       hours.every(isWetHour) &&
