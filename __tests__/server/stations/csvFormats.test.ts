@@ -28,6 +28,7 @@ describe('the same data saved in different ways', () => {
     ['UTF-16', Buffer.from(`\uFEFF${CLEAN_CSV}`, 'utf16le')],
     ['title rows', `Stazione "Vigna", aprile\nData di esportazione;04/04/2026\n\n${CLEAN_CSV}`],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,,,,,\n')],
+    ['a row of units', CLEAN_CSV.replace('\n', '\n,,°C,%,mm,km/h,\n')],
     ['upper case', CLEAN_CSV.toUpperCase()],
     ['reversed columns', mapFields(row => row.toReversed())],
     ['trailing delimiters', mapFields(row => [...row, ''])],

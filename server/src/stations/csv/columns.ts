@@ -11,7 +11,7 @@ import {
   type UnitConverter,
 } from '../units';
 
-export interface Unit {
+interface Unit {
   symbol: string;
   /** Matches the unit's spellings after `normalizeLabel`. */
   pattern: RegExp;
@@ -90,13 +90,17 @@ function findMatchingColumns(labels: string[], variable: StationVariable): Value
   });
 }
 
+function createUnknownUnitError(label: string, variable: StationVariable): UsageError {
+  const symbols = COLUMN_FORMATS[variable].units.map(unit => unit.symbol).join(', ');
+  return new UsageError(`column "${label}" has an unknown unit; supported units: ${symbols}`);
+}
+
 function assertNoUnknownUnit(labels: string[], variable: StationVariable): void {
-  const { namePattern, units } = COLUMN_FORMATS[variable];
+  const { namePattern } = COLUMN_FORMATS[variable];
   for (const label of labels) {
     const name = normalizeLabel(label.split(UNIT_SEPARATOR)[0] ?? '');
     if (namePattern.exec(name)?.[0] === name) {
-      const symbols = units.map(unit => unit.symbol).join(', ');
-      throw new UsageError(`column "${label}" has an unknown unit; supported units: ${symbols}`);
+      throw createUnknownUnitError(label, variable);
     }
   }
 }
@@ -113,4 +117,14 @@ export function findValueColumns(labels: string[]): ValueColumn[] {
     }
     return columns;
   });
+}
+
+/** Applies a unit that is written apart from the column's label. */
+export function applyUnitText(column: ValueColumn, text: string): ValueColumn {
+  const unitText = normalizeLabel(text);
+  const unit = COLUMN_FORMATS[column.variable].units.find(({ pattern }) => pattern.test(unitText));
+  if (!unit) {
+    throw createUnknownUnitError(`${column.label} (${text})`, column.variable);
+  }
+  return unitText ? { ...column, unit } : column;
 }

@@ -3,7 +3,7 @@ import { truncate } from 'es-toolkit/compat';
 import { createEmptyValues, type StationValues } from '../readings';
 import { findRangeError } from '../validation';
 import { normalizeLabel, type ValueColumn } from './columns';
-import { type TableHeader, visitDataRows } from './table';
+import { type CsvRow, type TableHeader, visitDataRows } from './table';
 import { parseTimestamp, type Timestamp } from '../timestamps';
 
 /** A value or a whole row that was left out. */
@@ -29,18 +29,18 @@ function quoteField(text: string): string {
 }
 
 /** Parses a number that may be followed by its column's unit, as in `85%`. */
-function parseValue(text: string, { unit }: ValueColumn): number | undefined {
+function parseValue(text: string, { unit }: ValueColumn): number | null {
   const [, numberText, suffix] = NUMBER_PATTERN.exec(text) ?? [];
   if (!numberText || (suffix && !unit.pattern.test(normalizeLabel(suffix)))) {
-    return undefined;
+    return null;
   }
   return unit.convert(Number(numberText.replace(',', '.').replace('−', '-')));
 }
 
 function parseValues(
-  fields: string[],
+  { fields, lineNumber }: CsvRow,
   columns: ValueColumn[],
-  reject: (reason: string) => void
+  rejections: Rejection[]
 ): StationValues {
   const values = createEmptyValues();
   for (const column of columns) {
@@ -48,13 +48,13 @@ function parseValues(
     if (MISSING_VALUE_PATTERN.test(text)) {
       continue;
     }
-    const value = parseValue(text, column) ?? null;
+    const value = parseValue(text, column);
     const error =
       value === null
         ? `must be a number in ${column.unit.symbol}, received ${quoteField(text)}`
         : findRangeError(column.variable, value);
     if (error) {
-      reject(`"${column.label}" ${error}`);
+      rejections.push({ lineNumber, reason: `"${column.label}" ${error}` });
     } else {
       values[column.variable] = value;
     }
@@ -66,20 +66,19 @@ function parseValues(
 export function parseRows(content: Buffer, header: TableHeader, rejections: Rejection[]): Row[] {
   const rows: Row[] = [];
   const columnCount = header.labels.length;
-  visitDataRows(content, header, ({ fields, lineNumber }) => {
-    const reject = (reason: string): void => void rejections.push({ lineNumber, reason });
+  visitDataRows(content, header, csvRow => {
+    const { fields, lineNumber } = csvRow;
     const text = header.timestampIndexes.map(index => fields[index]?.trim()).join(' ');
     const timestamp = parseTimestamp(text);
     if (!timestamp) {
-      reject(`timestamp must be a date and a time of day, received ${quoteField(text)}`);
+      const reason = `timestamp must be a date and a time of day, received ${quoteField(text)}`;
+      rejections.push({ lineNumber, reason });
     } else if (fields.slice(columnCount).some(field => field.trim() !== '')) {
-      reject(`row has ${fields.length} fields, but the header has ${columnCount}`);
+      const reason = `row has ${fields.length} fields, but the header has ${columnCount}`;
+      rejections.push({ lineNumber, reason });
     } else {
-      rows.push({
-        lineNumber,
-        timestamp,
-        values: parseValues(fields, header.valueColumns, reject),
-      });
+      const values = parseValues(csvRow, header.valueColumns, rejections);
+      rows.push({ lineNumber, timestamp, values });
     }
   });
   return rows;

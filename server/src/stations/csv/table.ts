@@ -1,6 +1,6 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 
-import { findValueColumns, normalizeLabel, type ValueColumn } from './columns';
+import { applyUnitText, findValueColumns, normalizeLabel, type ValueColumn } from './columns';
 import { UsageError } from '../../errors';
 import type { DateOrder } from '../timestamps';
 
@@ -36,7 +36,7 @@ const PARSER_OPTIONS: Options = {
   skip_records_with_empty_values: true,
 };
 
-interface CsvRow {
+export interface CsvRow {
   fields: string[];
   lineNumber: number;
 }
@@ -87,8 +87,10 @@ function applyUnitRow(header: TableHeader, row: CsvRow | undefined): TableHeader
   if (!row || indexes.some(index => /\d/.test(row.fields[index] ?? ''))) {
     return header;
   }
-  const labels = header.labels.map((label, index) => `${label} (${row.fields[index] ?? ''})`);
-  return { ...header, lineNumber: row.lineNumber, valueColumns: findValueColumns(labels) };
+  const valueColumns = header.valueColumns.map(column =>
+    applyUnitText(column, row.fields[column.index] ?? '')
+  );
+  return { ...header, lineNumber: row.lineNumber, valueColumns };
 }
 
 /** Finds the header row below any title rows, and with it the delimiter. */
