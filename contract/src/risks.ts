@@ -52,6 +52,10 @@ export const riskSchema = z.object({
     .nullable()
     .describe('An instruction that names the crop. Null below level 2.'),
   isCopperAdvised: z.boolean().describe('True when action calls for a copper treatment.'),
+  eventStartsAt: z.iso
+    .datetime()
+    .nullable()
+    .describe('Start of the rain or wet period that action refers to. Null below level 2.'),
   trend: z
     .array(scoreSchema.nullable())
     .length(FORECAST_DAY_COUNT)

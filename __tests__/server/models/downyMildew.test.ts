@@ -74,6 +74,7 @@ describe('downy mildew', () => {
 
     expect(risk).toMatchObject({
       peakDate: '2026-05-13',
+      eventStartsAt: '2026-05-11T20:00:00.000Z',
       headline: 'Protect the vineyard before Monday’s rain',
     });
   });

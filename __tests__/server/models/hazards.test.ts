@@ -54,7 +54,7 @@ describe('frost', () => {
     expect(
       getHazard('frost', '2026-04-15', { overrides, language: 'it' }, '2026-04-16')
     ).toMatchObject({
-      note: 'Tra mercoledì e giovedì minima di 3,5 °C, 0,5 °C nei fondovalle: la vegetazione tenera può gelare. Ore a rischio: 21–24.',
+      note: 'Tra mercoledì e giovedì minima di 3,5\u00a0°C, 0,5\u00a0°C nei fondovalle: la vegetazione tenera può gelare. Ore a rischio: 21–24.',
       startsAt: '2026-04-15T19:00:00.000Z',
       endsAt: '2026-04-15T22:00:00.000Z',
     });

@@ -15,8 +15,8 @@ it('quotes the same values in both languages', () => {
 });
 
 it.each([
-  ['it', '-2,5 °C'],
-  ['en', '-2.5 °C'],
+  ['it', '-2,5\u00a0°C'],
+  ['en', '-2.5\u00a0°C'],
 ] as const)('uses the decimal separator of %s', (language, expectedText) => {
   expect(
     getTranslator(language).translate('reasons.flyCold', { meanTemperature3Days: -2.5 })

@@ -77,6 +77,14 @@ describe('peacock spot', () => {
     });
   });
 
+  it('defers copper on the last day of harvest for a rain that follows it', () => {
+    const bulletin = createScenarioBulletin('2026-11-30', {
+      overrides: [createRain('2026-12-01T00:00', 48, 1)],
+    });
+
+    expect(findRisk(bulletin, 'peacock_spot')).toMatchObject({ level: 2, isCopperAdvised: false });
+  });
+
   it('warns only the cultivars whose adjusted level is high', () => {
     const { cultivarWarnings } = createInfectionBulletin('2026-05-11', 15);
 

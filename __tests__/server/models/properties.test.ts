@@ -92,7 +92,7 @@ describe('bulletins of random weather with gaps', () => {
 
   it('have no unfilled placeholder in their text', () => {
     expect(
-      JSON.stringify(bulletins).match(/({{|NaN|∞|undefined| {2}|\( | [.,:]).{40}/g)
+      JSON.stringify(bulletins).match(/({{|NaN|∞|undefined|\s{2}|\(\s| [.,:]).{40}/g)
     ).toBeNull();
   });
 

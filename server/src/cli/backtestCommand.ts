@@ -51,7 +51,7 @@ async function runBacktest(filePath: string, options: BacktestOptions): Promise<
   if (firstRejection) {
     const { lineNumber, reason } = firstRejection;
     console.warn(
-      `warning: ${rejections.length} rejected, the first on line ${lineNumber}: ${reason}`
+      `warning: rejected values or rows: ${rejections.length}, the first on line ${lineNumber}: ${reason}`
     );
   }
 

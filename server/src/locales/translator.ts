@@ -12,6 +12,9 @@ const LOCALES = {
   en: { tag: 'en-GB', messages: englishMessages },
 };
 
+const SPACE_BEFORE_UNIT = / (?=°C|mm|cm|km\/h|µg)/g;
+const NON_BREAKING_SPACE = '\u00a0';
+
 export type MessageValues = Record<string, string | number | undefined>;
 
 export interface Translator {
@@ -54,7 +57,9 @@ function createTranslateFunction(language: Language): Translator['translate'] {
   const numberFormat = new Intl.NumberFormat(tag, { signDisplay: 'negative' });
   const formatNumber = memoize((value: number) => numberFormat.format(value));
   // A bulletin has hundreds of messages. Resolving a key costs more than interpolating it.
-  const getTemplate = memoize((key: MessageKey) => i18n.t(key, { skipInterpolation: true }));
+  const getTemplate = memoize((key: MessageKey) =>
+    i18n.t(key, { skipInterpolation: true }).replaceAll(SPACE_BEFORE_UNIT, NON_BREAKING_SPACE)
+  );
 
   return (key, values = {}) => {
     const template = getTemplate(key);

@@ -13,17 +13,20 @@ import type { MessageKey } from '../../locales/messageKeys';
 import type { DailyRisk } from '../../models/riskTrend';
 import { getPhase } from '../../models/season';
 
-type Advice = Pick<Risk, 'action' | 'shortAction' | 'headline' | 'isCopperAdvised'>;
+type Advice = Pick<
+  Risk,
+  'action' | 'shortAction' | 'headline' | 'isCopperAdvised' | 'eventStartsAt'
+>;
 
 export function renderAdvice(
-  { currentTimeMs, translator }: AssemblyContext,
+  { validDate, currentTimeMs, translator }: AssemblyContext,
   { code, getSeason }: RiskSubject,
   { level, peak, onset }: DailyRisk
 ): Advice {
   const { eventStartMs, reasons } = onset.assessment;
   const situation: AdviceSituation = {
     level,
-    phase: getSeason && getPhase(getSeason(peak.date), peak.date),
+    phase: getSeason && getPhase(getSeason(validDate), validDate),
     isOutOfSeason: peak.assessment.isOutOfSeason === true,
     hasEventStarted: eventStartMs !== undefined && eventStartMs <= currentTimeMs,
     reasons: [...reasons, ...peak.assessment.reasons],
@@ -42,5 +45,7 @@ export function renderAdvice(
     shortAction: translator.translateSentences([`${key}.shortAction`], values),
     headline: urgentKey && translator.translateSentences([`${urgentKey}.headline`], values),
     isCopperAdvised: isCopperAdvice(key),
+    eventStartsAt:
+      urgentKey && eventStartMs !== undefined ? new Date(eventStartMs).toISOString() : null,
   };
 }
