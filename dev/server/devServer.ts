@@ -6,14 +6,13 @@ import { parseConfig } from '@rugiada/server/config';
 import { type Database, openDatabase } from '@rugiada/server/database/connection';
 import { migrateDatabase } from '@rugiada/server/database/migrate';
 import { startScheduledJobs } from '@rugiada/server/scheduledJobs';
-import Fastify from 'fastify';
 import type { DestinationStream } from 'pino';
 
 import { registerDevRoutes } from './devRoutes';
 import { addFaultInjection } from './faultInjection';
 import { createSimulatedClock } from './simulatedClock';
 import { insertSampleReports } from '../reports/sampleReports';
-import { registerFakeWeatherRoutes } from '../weather/fakeWeatherRoutes';
+import { createFakeWeatherApi } from '../weather/fakeWeatherRoutes';
 import { createProviderEnvironment } from '../weather/providerEnvironment';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -64,8 +63,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await resetFutureFetchTimes(database, clock.getCurrentTime());
   await insertSampleReports(database, clock.getCurrentTime());
 
-  const weatherApi = Fastify({ forceCloseConnections: true });
-  weatherApi.register(cors).register(registerFakeWeatherRoutes, { clock });
+  const weatherApi = createFakeWeatherApi(clock);
   const weatherApiUrl = await weatherApi.listen({ host: LOOPBACK_HOST, port: 0 });
 
   const config = parseConfig({

@@ -1,6 +1,6 @@
 import { getUtcDate } from '@rugiada/server/weather/historyPeriod';
 import { daysInYear, millisecondsInDay } from 'date-fns/constants';
-import { clamp, memoize } from 'es-toolkit';
+import { clamp, mapValues, memoize } from 'es-toolkit';
 import seedrandom from 'seedrandom';
 import { createNoise2D } from 'simplex-noise';
 
@@ -37,24 +37,28 @@ const WARMEST_DAY_INDEX = 205;
 
 /** The noise is roughly uniform between this value and its negative. */
 const NOISE_AMPLITUDE = 0.8;
+const NOISE_ROW_SPACING = 10;
+
+const SIGNAL_PERIOD_DAYS = {
+  warmth: 14,
+  wetness: 7,
+  wind: 5,
+  dust: 16,
+  rainStart: 1,
+  lat: 2,
+  lon: 2,
+  nightOffsetC: 1.5,
+  dayOffsetC: 1.5,
+};
 
 const getNoise2D = createNoise2D(seedrandom('rugiada'));
 
-/** Each signal has its own row of the noise field, and changes within about `periodDays`. */
-function sampleSignals(
-  epochDay: number
-): Record<'warmth' | 'wetness' | 'wind' | 'dust' | 'rainStart' | 'lat' | 'lon', number> {
-  const sampleRow = (rowIndex: number, periodDays: number): number =>
-    getNoise2D(epochDay / periodDays, rowIndex * 10) / NOISE_AMPLITUDE;
-  return {
-    warmth: sampleRow(0, 14),
-    wetness: sampleRow(1, 7),
-    wind: sampleRow(2, 5),
-    dust: sampleRow(3, 16),
-    rainStart: sampleRow(4, 1),
-    lat: sampleRow(5, 2),
-    lon: sampleRow(6, 2),
-  };
+/** Returns about -1 to 1 for each signal, from its own row of the noise field. */
+function sampleSignals(epochDay: number): typeof SIGNAL_PERIOD_DAYS {
+  return mapValues(SIGNAL_PERIOD_DAYS, (periodDays, name) => {
+    const rowIndex = Object.keys(SIGNAL_PERIOD_DAYS).indexOf(name);
+    return getNoise2D(epochDay / periodDays, rowIndex * NOISE_ROW_SPACING) / NOISE_AMPLITUDE;
+  });
 }
 
 /** Returns 0 in midwinter and 1 in midsummer. */
@@ -101,4 +105,13 @@ function generateDayWeather(epochDay: number): DayWeather {
 }
 
 /** `epochDay` counts UTC days from 1 January 1970. */
-export const getDayWeather = memoize(generateDayWeather);
+export const getDayWeather = memoize((epochDay: number): DayWeather => {
+  const day = generateDayWeather(epochDay);
+  // Added last, so that the days of an episode differ too.
+  const { nightOffsetC, dayOffsetC } = sampleSignals(epochDay);
+  return {
+    ...day,
+    temperatureMinC: day.temperatureMinC + nightOffsetC,
+    temperatureMaxC: day.temperatureMaxC + dayOffsetC,
+  };
+});

@@ -11,18 +11,19 @@ const ALL_DAY_RAIN = { rainStartHour: 2, rainHourCount: 20 };
 /** These recur every year and give each demo date its weather. A later row wins. */
 const EPISODES: Episode[] = [
   // 15 January: no hazard.
-  ['01-08', '01-22', { ...DRY_AND_CALM, temperatureMinC: 4.5, cloudCoverPct: 50 }],
+  ['01-12', '01-29', { ...DRY, temperatureMinC: 4.5, cloudCoverPct: 50 }],
   ['01-19', '01-19', { rainMm: 4, rainHourCount: 3, cloudCoverPct: 90 }],
 
   // 24 March: frost on the next two nights.
-  ['03-21', '03-30', { ...DRY_AND_CALM, temperatureMinC: 7.5 }],
+  ['03-21', '04-07', { temperatureMinC: 7.5 }],
+  ['03-23', '03-27', DRY_AND_CALM],
   ['03-25', '03-25', { ...CLEAR_AND_STILL, temperatureMinC: 0.8, temperatureMaxC: 11 }],
   ['03-26', '03-26', { ...CLEAR_AND_STILL, temperatureMinC: 3.2, cloudCoverPct: 15 }],
 
   // 11 May: the last dry day before a hailstorm and a gale. The dry spring leads to July's drought.
   ['04-20', '07-27', DRY],
   ['05-02', '05-02', { rainMm: 12, rainStartHour: 10, rainHourCount: 8, capeJPerKg: 100 }],
-  ['05-08', '05-18', DRY_AND_CALM],
+  ['05-11', '05-15', DRY_AND_CALM],
   ['05-12', '05-12', { rainMm: 18, rainStartHour: 13, rainHourCount: 4, maxGustKmh: 38 }],
   ['05-12', '05-12', { capeJPerKg: 1_400, hasHail: true }],
   ['05-13', '05-13', { maxGustKmh: 56, cloudCoverPct: 60 }],
@@ -34,7 +35,8 @@ const EPISODES: Episode[] = [
   ['07-22', '07-22', { dustUgPerM3: 70 }],
 
   // 15 September: mild weather that suits the olive fly, then a wet spell.
-  ['09-07', '09-17', { ...DRY_AND_CALM, temperatureMinC: 17, temperatureMaxC: 27 }],
+  ['09-07', '09-17', { ...DRY, temperatureMinC: 17, temperatureMaxC: 27 }],
+  ['09-15', '09-16', DRY_AND_CALM],
   ['09-18', '09-18', { rainMm: 14, rainStartHour: 12, rainHourCount: 10, capeJPerKg: 200 }],
   ['09-19', '09-19', { rainMm: 21, rainStartHour: 1, rainHourCount: 12, capeJPerKg: 200 }],
 

@@ -1,5 +1,6 @@
+import cors from '@fastify/cors';
 import type { Clock } from '@rugiada/server/clock';
-import type { FastifyError } from 'fastify';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { type FastifyPluginAsyncZod, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { createNasaPowerResponse, nasaPowerRequestSchema } from './fakeNasaPower';
@@ -38,3 +39,10 @@ export const registerFakeWeatherRoutes: FastifyPluginAsyncZod<{ clock: Clock }> 
     ({ query }) => createNasaPowerResponse(query, clock.getCurrentTime())
   );
 };
+
+export function createFakeWeatherApi(clock: Clock): FastifyInstance {
+  const app = Fastify({ forceCloseConnections: true });
+  app.register(cors);
+  app.register(registerFakeWeatherRoutes, { clock });
+  return app;
+}
