@@ -26,6 +26,8 @@ async function startServer(): Promise<void> {
       app.log.error({ err }, 'Uncaught error');
     }
     app.log.info({ signal }, 'Shutting down');
+    // A proxy's keep-alive connection would otherwise stay open after its last response.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), stopScheduledJobs()]);
     await database.destroy();
   });

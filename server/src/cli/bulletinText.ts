@@ -3,9 +3,10 @@ import {
   findNearestMunicipality,
   getCellCenter,
   type Level,
+  type Risk,
 } from '@rugiada/contract';
 import Table from 'cli-table3';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
 const LEVEL_NAMES: Record<Level, string> = ['low', 'medium', 'high', 'very high'];
 const MISSING_VALUE = 'no data';
@@ -16,9 +17,10 @@ function formatSection(title: string, lines: string[]): string {
 }
 
 function formatHeader({ cellId, elevationM, isInDistrict, issuedAt, validDate }: Bulletin): string {
+  const municipality = findNearestMunicipality(getCellCenter(cellId));
   const location = compact([
     `cell ${cellId}`,
-    findNearestMunicipality(getCellCenter(cellId))?.name,
+    municipality && `near ${municipality.name}`,
     elevationM !== null && `${elevationM} m`,
     !isInDistrict && 'outside the district',
   ]);
@@ -26,7 +28,7 @@ function formatHeader({ cellId, elevationM, isInDistrict, issuedAt, validDate }:
 }
 
 function listHazardLines({ hazards }: Bulletin): string[] {
-  return hazards
+  return sortBy(hazards, ['date'])
     .filter(hazard => hazard.level > 0)
     .map(({ date, type, level, note, action }) =>
       compact([`${date} ${type}, ${LEVEL_NAMES[level]}:`, note, action]).join(' ')
@@ -35,19 +37,17 @@ function listHazardLines({ hazards }: Bulletin): string[] {
 
 /** Varieties with the same level and text share an entry. */
 function listRiskLines({ risks }: Bulletin): string[] {
-  const groups = groupBy(
-    risks,
-    risk => `${risk.code} ${risk.level} ${risk.explanation} ${risk.action}`
-  );
-  return Object.values(groups).flatMap(group => {
-    const scores = group.map(({ crop, variety, score }) => `${variety ?? crop} ${score}`);
-    return uniq(
-      group.flatMap(({ code, level, explanation, action }) => [
-        `${code}, ${LEVEL_NAMES[level]} (${scores.join(', ')})`,
-        `  ${explanation}`,
-        `  ${action}`,
-      ])
-    );
+  const getEntryKey = (risk: Risk): string =>
+    [risk.code, risk.level, risk.explanation, risk.action].join();
+  return uniqBy(risks, getEntryKey).flatMap(entry => {
+    const scores = risks
+      .filter(risk => getEntryKey(risk) === getEntryKey(entry))
+      .map(({ crop, variety, score }) => `${variety ?? crop} ${score}`);
+    return [
+      `${entry.code}, ${LEVEL_NAMES[entry.level]} (${scores.join(', ')})`,
+      `  ${entry.explanation}`,
+      `  ${entry.action}`,
+    ];
   });
 }
 

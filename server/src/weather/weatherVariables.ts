@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 import type { WeatherHour } from './weatherHour';
 
 export type WeatherVariable = Exclude<keyof WeatherHour, 'timeMs' | 'source'>;
@@ -19,10 +21,12 @@ const VALID_RANGES: Record<WeatherVariable, { min: number; max: number }> = {
 
 export const WEATHER_VARIABLES = Object.keys(VALID_RANGES) as WeatherVariable[];
 
+const DECIMAL_COUNT = 2;
+
 /** Hourly rain is a difference of rounded totals, so a dry hour can be slightly negative. */
 const PRECIPITATION_ROUNDING_ERROR_MM = 0.5;
 
-/** Returns null for a value that is absent or physically impossible. */
+/** Rounds a provider's value. Returns null for one that is absent or physically impossible. */
 export function sanitizeValue(
   variable: WeatherVariable,
   value: number | null | undefined
@@ -34,5 +38,5 @@ export function sanitizeValue(
     return 0;
   }
   const { min, max } = VALID_RANGES[variable];
-  return value >= min && value <= max ? value : null;
+  return value >= min && value <= max ? round(value, DECIMAL_COUNT) : null;
 }

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { round, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createEmptyWeatherHour, type WeatherHour } from '../weatherHour';
@@ -60,7 +60,7 @@ export function parseNasaPowerResponse(body: unknown): GridNodeWeather {
       const timeMs = parseHourLabel(label) + offsetMs;
       if (value !== header.fill_value && !Number.isNaN(timeMs)) {
         const hour = hoursByTime.get(timeMs) ?? createEmptyWeatherHour(timeMs);
-        hour[variable] = sanitizeValue(variable, round(value * unitFactor, 2));
+        hour[variable] = sanitizeValue(variable, value * unitFactor);
         hoursByTime.set(timeMs, hour);
       }
     }

@@ -47,7 +47,7 @@ const timeSchema = z.union([
 ]);
 
 const locationSchema = z.object({
-  elevation: z.number().nullable().default(null),
+  elevation: z.number().min(-500).max(9_000).nullable().catch(null),
   utc_offset_seconds: z.int().multipleOf(secondsInHour),
   hourly: z.object({ time: z.array(timeSchema) }).catchall(z.array(z.number().nullable())),
 });
