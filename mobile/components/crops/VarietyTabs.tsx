@@ -59,7 +59,7 @@ const createStyles = (colors: Palette) =>
     tab: {
       justifyContent: 'center',
       minWidth: MIN_TOUCH_SIZE,
-      minHeight: 52,
+      minHeight: 48,
       marginBottom: -1,
       borderBottomWidth: 2,
       borderColor: 'transparent',

@@ -1,15 +1,20 @@
 import type { GardenItem } from '@rugiada/contract';
 import { sortBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { Night } from '@/utils/gardenFrost';
 
 import { GardenItemRow } from './GardenItemRow';
 import { PlantingStatusTag } from './PlantingStatusTag';
+
+/** A longer list starts collapsed, so that it does not push the next one out of reach. */
+const MAX_UNCOLLAPSED_ITEM_COUNT = 7;
+const COLLAPSED_ITEM_COUNT = 5;
 
 interface GardenListCardProps {
   action: GardenItem['action'];
@@ -21,8 +26,12 @@ interface GardenListCardProps {
 
 export function GardenListCard({ action, monthItems, nights }: GardenListCardProps): ReactElement {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const title = t(`crops.garden.list.${action}.title`);
-  const items = monthItems.filter(item => item.action === action);
+  const items = sortBy(
+    monthItems.filter(item => item.action === action),
+    ['cropName']
+  );
   if (items.length === 0) {
     return (
       <Card title={title}>
@@ -30,6 +39,10 @@ export function GardenListCard({ action, monthItems, nights }: GardenListCardPro
       </Card>
     );
   }
+
+  const isCollapsible = items.length > MAX_UNCOLLAPSED_ITEM_COUNT;
+  const visibleItems = isCollapsible && !isExpanded ? items.slice(0, COLLAPSED_ITEM_COUNT) : items;
+  const hiddenCount = items.length - visibleItems.length;
   return (
     <Card
       title={title}
@@ -37,7 +50,7 @@ export function GardenListCard({ action, monthItems, nights }: GardenListCardPro
       style={styles.card}
     >
       <View role="list" aria-label={title}>
-        {sortBy(items, ['cropName']).map(item => (
+        {visibleItems.map(item => (
           <GardenItemRow
             key={`${item.cropId} ${item.sowingMethod}`}
             item={item}
@@ -45,10 +58,22 @@ export function GardenListCard({ action, monthItems, nights }: GardenListCardPro
           />
         ))}
       </View>
+      {isCollapsible && (
+        <Button
+          variant="secondary"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={
+            isExpanded ? t('crops.garden.showFewer') : t('crops.garden.showAll', { hiddenCount })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.button}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 4 },
+  button: { marginTop: 4, marginBottom: 12 },
 });

@@ -47,7 +47,7 @@ export function BudbreakCountdown(props: BudbreakCountdownProps): ReactElement {
         )}
         {budbreakDate !== null && (
           <AppText>
-            {t('crops.budbreak.estimate', { date: formatDate(budbreakDate, 'EEEE d\u00a0MMMM') })}
+            {t('crops.budbreak.estimate', { date: formatDate(budbreakDate, 'd\u00a0MMMM') })}
           </AppText>
         )}
       </View>

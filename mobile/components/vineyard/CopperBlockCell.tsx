@@ -119,5 +119,5 @@ const createStyles = (colors: Palette) =>
       borderColor: colors.primary,
     },
     gusts: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-    warningMarker: { position: 'absolute', top: 4, right: 4 },
+    warningMarker: { position: 'absolute', top: 2, right: 2 },
   });

@@ -15,11 +15,10 @@ import { listDates } from '@/utils/forecastDates';
 import { CopperBlockCell } from './CopperBlockCell';
 import { CopperBlockDetails } from './CopperBlockDetails';
 
-const DAY_COLUMN_WIDTH = 46;
-
 function HourHeader(): ReactElement {
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
+      <View style={styles.dayColumn} />
       {BLOCK_HOURS.map(({ startHour, endHour }) => (
         <CellText key={startHour} style={styles.hours}>
           {`${startHour}–${endHour}`}
@@ -34,11 +33,11 @@ function DayHeader({ date }: { date: string }): ReactElement {
   const { formatDate } = useFormatters();
   const isToday = date === useCurrentDate();
   return (
-    <View aria-hidden style={styles.day}>
-      <CellText variant="tag">
+    <View aria-hidden style={styles.dayColumn}>
+      <CellText variant="tag" style={styles.dayText}>
         {upperFirst(isToday ? t('common.today') : formatDate(date, 'EEE'))}
       </CellText>
-      <CellText>{formatDate(date, 'd')}</CellText>
+      <CellText style={styles.dayText}>{formatDate(date, 'd')}</CellText>
     </View>
   );
 }
@@ -79,7 +78,8 @@ const styles = StyleSheet.create({
   // The negative margins make each block 44 pt wide in a 320 pt window.
   table: { marginHorizontal: -6 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  header: { marginBottom: 2, paddingLeft: DAY_COLUMN_WIDTH },
+  header: { marginBottom: 2 },
   hours: { flex: 1, textAlign: 'center' },
-  day: { width: DAY_COLUMN_WIDTH, paddingLeft: 6 },
+  dayColumn: { flex: 1, minWidth: 46 },
+  dayText: { marginLeft: 6 },
 });

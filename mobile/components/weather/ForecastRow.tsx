@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
   day: { width: 62 },
   temperature: { width: 32, textAlign: 'right' },
   measurements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  measurement: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  measurement: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   estimate: { marginLeft: 'auto', fontFamily: FONTS.italic },
 });
