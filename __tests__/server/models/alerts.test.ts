@@ -29,7 +29,7 @@ describe('listAlerts', () => {
         crop: null,
         variety: null,
         title: 'Strong wind on Wednesday: high risk',
-        body: 'Secure covers and stakes for Wednesday’s wind. Gusts up to 75 km/h can break branches and strip tunnels. Hours at risk: 14–15.',
+        body: 'Secure covers and stakes for Wednesday’s wind. Gusts up to 75\u00a0km/h can break branches and strip tunnels. Hours at risk: 14–15.',
       },
     ]);
   });
@@ -67,6 +67,15 @@ describe('listAlerts', () => {
         variety,
       }))
     );
+  });
+
+  it.each([
+    ['2026-09-10', 4],
+    ['2026-10-10', 0],
+  ])('alerts to peacock spot on %s only if copper can be applied', (date, expectedCount) => {
+    const alerts = getAlerts(`${date}T05:30`, createRain(`${date}T12:00`, 40, 1));
+
+    expect(alerts.filter(alert => alert.type === 'peacock_spot')).toHaveLength(expectedCount);
   });
 
   it('orders frost, then other sudden hazards by level, then diseases', () => {

@@ -38,7 +38,8 @@ export function listAlerts(bulletin: Bulletin, currentTime: Date): Alert[] {
     .filter(needsAction)
     .map(hazard => createHazardAlert(bulletin, hazard));
   const riskAlerts = bulletin.risks
-    .filter(risk => needsAction(risk) && isWithinLeadDays(risk.peakDate, currentDate))
+    .filter(risk => needsAction(risk) && !isActionDeferred(risk))
+    .filter(risk => isWithinLeadDays(risk.peakDate, currentDate))
     .flatMap(risk =>
       risk.code === 'garden_frost'
         ? listGardenFrostAlerts(bulletin, risk, imminentHazards)
@@ -53,6 +54,11 @@ export function listAlerts(bulletin: Bulletin, currentTime: Date): Alert[] {
 
 function needsAction({ level }: Pick<Alert, 'level'>): boolean {
   return level >= MIN_ACTION_LEVEL;
+}
+
+/** Copper is the only action against peacock spot, and it waits during flowering and harvest. */
+function isActionDeferred({ code, isCopperAdvised }: Risk): boolean {
+  return code === 'peacock_spot' && !isCopperAdvised;
 }
 
 function isWithinLeadDays(date: LocalDate, currentDate: LocalDate): boolean {
