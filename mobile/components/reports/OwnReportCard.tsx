@@ -9,10 +9,12 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/contexts/PaletteContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { FieldReport } from '@/services/reports/reportStore';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
+import { countDaysBetween } from '@/utils/dates';
 import { formatReportTitle, formatUploadProgress } from '@/utils/reportText';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -31,7 +33,9 @@ export function OwnReportCard({ report, onRetry, onDelete }: OwnReportCardProps)
   const formatters = useFormatters();
   const { note, observedAt, photoUri, status } = report;
   const progressText = formatUploadProgress(report, useIsOnline(), t, formatters);
-  const timeText = `${formatters.formatRelativeDay(observedAt)} ${formatters.formatTime(observedAt)}`;
+  const dayText = formatters.formatRelativeDay(observedAt);
+  const isToday = countDaysBetween(useCurrentDate(), observedAt) === 0;
+  const timeText = isToday ? `${dayText} ${formatters.formatTime(observedAt)}` : dayText;
   return (
     <Card style={styles.card}>
       <View style={styles.content}>

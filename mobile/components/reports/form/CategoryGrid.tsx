@@ -1,7 +1,8 @@
 import { REPORT_CATEGORIES, type ReportCategory } from '@rugiada/contract';
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Pictogram } from '@/components/ui/Pictogram';
@@ -9,8 +10,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import type { Palette } from '@/theme/colors';
 import { CONTROL_RADIUS } from '@/theme/metrics';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { CATEGORY_PICTOGRAMS } from '../categoryPictograms';
+
+/** Three tiles fit a 320 pt screen. Enlarged text gives fewer columns. */
+const MIN_TILE_WIDTH = 88;
 
 interface CategoryGridProps {
   selectedCategory: ReportCategory | undefined;
@@ -21,6 +26,7 @@ export function CategoryGrid({ selectedCategory, onSelect }: CategoryGridProps):
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const flexBasis = MIN_TILE_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   return (
     <View role="radiogroup" style={styles.grid}>
       {REPORT_CATEGORIES.map(category => {
@@ -34,7 +40,7 @@ export function CategoryGrid({ selectedCategory, onSelect }: CategoryGridProps):
             aria-label={label}
             aria-checked={isSelected}
             onPress={isSelected ? undefined : () => onSelect(category)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
           >
             <Pictogram name={CATEGORY_PICTOGRAMS[category]} size={28} color={color} />
             <AppText variant="label" color={color}>
@@ -55,14 +61,14 @@ const createStyles = (colors: Palette) =>
       alignItems: 'center',
       gap: 2,
       minWidth: '30%',
-      padding: 11,
+      paddingVertical: 11,
       borderWidth: 1,
       borderRadius: CONTROL_RADIUS,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     selectedTile: {
-      padding: 10,
+      paddingVertical: 10,
       borderWidth: 2,
       borderColor: colors.primary,
       backgroundColor: colors.info.background,

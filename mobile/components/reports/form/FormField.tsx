@@ -13,9 +13,13 @@ import { FieldError } from '@/components/ui/FieldError';
 
 import { useFormScroll } from './FormScrollView';
 
+export interface FormFieldHandle {
+  /** Scrolls the field into view. react-hook-form calls it on the first invalid field. */
+  focus: () => void;
+}
+
 interface FormFieldProps extends PropsWithChildren {
-  /** react-hook-form calls `focus` on the first invalid field, which scrolls it into view. */
-  ref?: Ref<{ focus: () => void }>;
+  ref?: Ref<FormFieldHandle>;
   label: string;
   hint?: string;
   errorMessage?: string;

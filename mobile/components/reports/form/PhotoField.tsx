@@ -74,7 +74,7 @@ export function PhotoField({ photo }: { photo: ReportPhoto }): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 8 },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 8 },
   preview: { flexDirection: 'row', alignItems: 'center', padding: 8 },
   previewTexts: { flex: 1, gap: 2, marginLeft: 12 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,14 +10,22 @@ import { POSITION_SOURCES, type ReportLocation } from '@/hooks/useReportLocation
 import { createFarmLocation } from '@/services/location.service';
 
 import { ChipGroup } from './ChipGroup';
-import { FormField } from './FormField';
+import { FormField, type FormFieldHandle } from './FormField';
 
 export function PositionField({ location }: { location: ReportLocation }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const fieldRef = useRef<FormFieldHandle>(null);
   const { result } = location;
+  const failure = result && result.status !== 'found' ? result.status : null;
+
+  // A timeout can come after the user has scrolled away, and must not go unnoticed.
+  useEffect(() => {
+    if (failure) fieldRef.current?.focus();
+  }, [failure]);
+
   return (
-    <FormField label={t('reports.form.position.label')}>
+    <FormField ref={fieldRef} label={t('reports.form.position.label')}>
       <ChipGroup
         options={POSITION_SOURCES.map(value => ({
           value,
@@ -33,12 +41,12 @@ export function PositionField({ location }: { location: ReportLocation }): React
           title={t('reports.form.position.found', createFarmLocation(result.position))}
         />
       )}
-      {result && result.status !== 'found' && (
+      {failure && (
         <Banner
           tone={colors.caution}
           icon="map-marker-off"
-          title={t(`setup.location.${result.status}.title`)}
-          message={t(`reports.form.position.${result.status}`)}
+          title={t(`setup.location.${failure}.title`)}
+          message={t(`reports.form.position.${failure}`)}
         />
       )}
       <View style={styles.privacyNote}>
