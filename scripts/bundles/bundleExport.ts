@@ -8,7 +8,7 @@ export interface Bundle {
   platform: string;
   format: 'Hermes bytecode' | 'JavaScript';
   sizeBytes: number;
-  /** From the source map, relative to the repository, as in "/mobile/App.tsx". */
+  /** From the source map, which omits JSON modules. An example is "/mobile/App.tsx". */
   modulePaths: string[];
 }
 

@@ -6,10 +6,10 @@ for (const code of PEST_CODES) {
   test(code, async ({ app, page, t }) => {
     await app.open();
     await page.getByText(t(`terms.alertType.${code}`), { exact: true }).click();
-    const reportButton = page.getByRole('button', { name: t(`symptoms.guides.${code}.report`) });
-    await reportButton.scrollIntoViewIfNeeded();
+    const guideHeading = page.getByRole('heading', { name: t(`symptoms.guides.${code}.title`) });
+    await guideHeading.evaluate(element => element.scrollIntoView());
 
-    await expect(reportButton).toBeInViewport();
+    await expect(guideHeading).toBeInViewport();
     await app.saveScreenshot(`symptoms-${code.replace('_', '-')}`);
   });
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Drawing } from '@/components/artwork/Drawing';
 
-import { CROP_ICON_VIEW_BOX, CROP_ICONS } from './icons';
+import { CROP_ICONS } from './icons';
+import { CROP_ICON_VIEW_BOX } from './icons/viewBox';
 
 interface GardenCropIconProps {
   cropId: GardenCropId;

@@ -9,7 +9,8 @@ import {
 } from '@/components/artwork/shapes';
 import { CROP_ICON_COLORS as COLORS } from '@/theme/illustrationColors';
 
-const MIRROR_TRANSFORMS = ['translate(32 0) scale(-1 1)', 'scale(1)'];
+import { MIRROR_TRANSFORMS } from './viewBox';
+
 const OUTER_LEAF_PATH = 'M2 12c8 0 15 7 16 17.5C6 31 1 22 2 12Z';
 
 /** A loose shoot with side leaves and a small head of buds. */

@@ -33,7 +33,7 @@ export const FRUITING_CROP_ICONS = {
     fillPath(COLORS.green, 'M15.5 9.5C19 1 31 5 28 15.5L25.5 11 22 13.5 21.5 9Z'),
     strokePath(COLORS.green, 2.4, 'M24.5 6.5l2.5-4'),
   ],
-  courgette: transformShapes('rotate(45 16 16)', [
+  courgette: transformShapes('translate(0 -.7) rotate(45 16 16)', [
     fillPath(COLORS.orange, 'M15 9C10 7 12 2 10.5-.5Q14-.5 16 2q2-2.5 5.5-2.5C20 2 22 7 17 9Z'),
     fillPath(COLORS.yellow, 'M16 9q-4-4 0-11.5Q20 5 16 9Z'),
     fillPath(

@@ -9,8 +9,6 @@ import { LEGUME_ICONS } from './legumes';
 import { ROOT_AND_BULB_ICONS } from './rootsAndBulbs';
 import { STEM_AND_BUD_ICONS } from './stemsAndBuds';
 
-export const CROP_ICON_VIEW_BOX = '0 0 32 32';
-
 export const CROP_ICONS: Record<GardenCropId, Shape[]> = {
   ...BRASSICA_ICONS,
   ...FRUITING_CROP_ICONS,

@@ -8,6 +8,8 @@ import {
 } from '@/components/artwork/shapes';
 import { CROP_ICON_COLORS as COLORS } from '@/theme/illustrationColors';
 
+import { MIRROR_TRANSFORMS } from './viewBox';
+
 /** Repeats an upright leaf, rotated by each of `anglesDeg` around the base of its stem. */
 function drawLeafBunch(anglesDeg: number[], leaf: Shape[]): Shape[] {
   return repeatShapes(
@@ -49,13 +51,10 @@ export const LEAFY_CROP_ICONS = {
       'M16 28C9 24 7 16 10 13q0-4 4-3.5 2-2 4 0 4-.5 4 3.5c3 3 1 11-6 15Z'
     ),
     strokePath(COLORS.green, 0.9, 'M16 24V13M13 15.5l3 3 3-3'),
-    ...repeatShapes(
-      ['translate(32 0) scale(-1 1)', 'scale(1)'],
-      [
-        fillPath(COLORS.lightGreen, 'M17 29.5C8 30 4 25 3.5 19q0-4 4-3 4-1 4.5 3 4 1 5 10.5Z'),
-        strokePath(COLORS.paleGreen, 1, 'M8 20.5l6.5 7'),
-      ]
-    ),
+    ...repeatShapes(MIRROR_TRANSFORMS, [
+      fillPath(COLORS.lightGreen, 'M17 29.5C8 30 4 25 3.5 19q0-4 4-3 4-1 4.5 3 4 1 5 10.5Z'),
+      strokePath(COLORS.paleGreen, 1, 'M8 20.5l6.5 7'),
+    ]),
   ],
   endive: [
     ...repeatShapes(

@@ -88,11 +88,11 @@ export function drawSplitBerries(): Shape[] {
       1.6,
       fillPath(
         COLORS.cavity,
-        'M47 125l10-7 3-9 11-4 7-8 13 1 8-3 13-2-8 9-2 9-9 5-6 8-14 1-10 2-7-3Z'
+        'M60 78l9 9 4 8 10 5 11-2 7-4 11-1-11 8-6 10-1 11-5 8 1 9-5 11-1-12-6-9-6-13-1-11-5-9-1-8Z'
       )
     ),
     ...repeatShapes(
-      ['translate(75 115) rotate(58) scale(.9)', 'translate(89 108) rotate(-128) scale(.8)'],
+      ['translate(80 113) rotate(-22) scale(.85)', 'translate(88 114) rotate(8) scale(.85)'],
       [
         addOutline(
           COLORS.necrosisShadow,
