@@ -66,7 +66,7 @@ export function getMonth(date: LocalDate): number {
 
 /** 1 January is 1. */
 export function getDayOfYear(date: LocalDate): number {
-  return countDaysBetween(`${getYear(date)}-01-01`, date) + 1;
+  return (Date.parse(date) - Date.UTC(getYear(date), 0)) / millisecondsInDay + 1;
 }
 
 /** An inclusive range of MM-DD values that recurs every year and does not cross 1 January. */

@@ -15,7 +15,6 @@ import type { BulletinInput } from './bulletinInput';
 export function createBulletin(input: BulletinInput): Bulletin {
   const context = createAssemblyContext(input);
   const { validDate, timeline } = context;
-  const pastDays = timeline.days.filter(day => day.date < validDate);
   const risks = listRisks(context);
   return {
     id: `${input.cellId}_${validDate}`,
@@ -32,7 +31,7 @@ export function createBulletin(input: BulletinInput): Bulletin {
     phenology: listPhenology(context),
     treatmentWindows: listTreatmentWindows(context),
     forecast: listForecastDays(timeline.forecastDays),
-    weatherHistory: listForecastDays(pastDays.slice(-WEATHER_HISTORY_DAY_COUNT)),
+    weatherHistory: listForecastDays(timeline.pastDays.slice(-WEATHER_HISTORY_DAY_COUNT)),
     gardenAdvice: listGardenItems(context),
   };
 }

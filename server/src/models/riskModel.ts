@@ -38,8 +38,8 @@ export interface RiskAssessment {
 
 export interface RiskModel {
   lookaheadDayCount: number;
-  /** In ascending order, over history and forecast. */
-  infectionDates: LocalDate[];
+  /** Undefined for a model without discrete infections. */
+  isInfectionDay?: (day: WeatherDay) => boolean;
   /** Returns null when nothing is known about `day`. */
   assessDay(day: WeatherDay): RiskAssessment | null;
 }

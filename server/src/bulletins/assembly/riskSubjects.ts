@@ -2,7 +2,6 @@ import { OLIVE_RISK_CODES, type Risk, VINE_RISK_CODES } from '@rugiada/contract'
 
 import type { AssemblyContext } from './context';
 import { createGardenFrostModel } from '../../models/garden/gardenFrost';
-import { getHailLevel } from '../../models/hazards/hail';
 import { createOliveFlyModel } from '../../models/olive/oliveFly';
 import { createOliveKnotModel } from '../../models/olive/oliveKnot';
 import { createPeacockSpotModel } from '../../models/olive/peacockSpot';
@@ -11,7 +10,7 @@ import type { RiskModel } from '../../models/riskModel';
 import { requireCompleteDays } from '../../models/riskTrend';
 import type { SeasonLookup } from '../../models/season';
 import { createBerryMothModel } from '../../models/vine/berryMoth';
-import { createBotrytisModel, listBotrytisEvents } from '../../models/vine/botrytis';
+import { createBotrytisModel, createBotrytisEventLookup } from '../../models/vine/botrytis';
 import { analyzeDownyMildewWeather } from '../../models/vine/downyMildew/epidemic';
 import { createDownyMildewModel } from '../../models/vine/downyMildew/model';
 import {
@@ -38,12 +37,12 @@ export function listRiskSubjects(context: AssemblyContext): RiskSubject[] {
 function listVineSubjects({ timeline, getThermalYear, vines }: AssemblyContext): RiskSubject[] {
   const downyMildewWeather = analyzeDownyMildewWeather(timeline);
   const powderyMildewWeather = analyzePowderyMildewWeather(timeline);
-  const botrytisEvents = listBotrytisEvents(timeline);
+  const getBotrytisEvent = createBotrytisEventLookup(timeline);
   return vines.flatMap(({ variety, getSeason }) => {
     const models = {
       downy_mildew: createDownyMildewModel(downyMildewWeather, getSeason),
       powdery_mildew: createPowderyMildewModel(powderyMildewWeather, getSeason),
-      botrytis: createBotrytisModel(timeline, botrytisEvents, getSeason),
+      botrytis: createBotrytisModel(timeline, getBotrytisEvent, getSeason),
       berry_moth: createBerryMothModel(getThermalYear, getSeason),
     };
     return VINE_RISK_CODES.map(code => ({
@@ -58,7 +57,7 @@ function listVineSubjects({ timeline, getThermalYear, vines }: AssemblyContext):
 
 function listOliveSubjects({ timeline, getThermalYear, olives }: AssemblyContext): RiskSubject[] {
   const peacockSpotModel = createPeacockSpotModel(timeline);
-  const oliveKnotModel = createOliveKnotModel(timeline, day => getHailLevel(timeline, day));
+  const oliveKnotModel = createOliveKnotModel(timeline);
   return olives.flatMap(({ variety, getSeason }) => {
     const models = {
       olive_fly: createOliveFlyModel(timeline, getThermalYear, getSeason),

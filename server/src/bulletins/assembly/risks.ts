@@ -27,7 +27,7 @@ function createRisk(
   subject: RiskSubject,
   reportAdjustments: ReportAdjustment[]
 ): Risk | null {
-  const { validDate, timeline, translator } = context;
+  const { timeline, translator } = context;
   const { code, crop, variety, model, susceptibility } = subject;
   const trend = calculateRiskTrend(model, timeline.forecastDays, dayOffset => ({
     reportIncrease: reportAdjustments[dayOffset]?.scoreIncrease ?? 0,
@@ -49,8 +49,8 @@ function createRisk(
     ...renderExplanation(currentRisk, translator),
     ...renderAdvice(context, subject, currentRisk),
     trend: trend.map(dailyRisk => dailyRisk?.score ?? null),
-    lastInfectionDate: model.infectionDates.findLast(date => date < validDate) ?? null,
-    nextInfectionDate: model.infectionDates.find(date => date >= validDate) ?? null,
+    lastInfectionDate: timeline.pastDays.findLast(day => model.isInfectionDay?.(day))?.date ?? null,
+    nextInfectionDate: timeline.forecastDays.find(day => model.isInfectionDay?.(day))?.date ?? null,
     susceptibility: susceptibility
       ? {
           factor: susceptibility.factor,

@@ -40,7 +40,6 @@ export function calculateGardenFrostScore(date: LocalDate, minTemperatureC: numb
 export function createGardenFrostModel(upcomingNights: readonly Night[]): RiskModel {
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
-    infectionDates: [],
     assessDay: ({ date }) => {
       const night = upcomingNights.find(candidate => candidate.date === date);
       if (!night) return { hasEnded: true, score: 0, reasons: [], factors: [] };

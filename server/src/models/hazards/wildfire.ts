@@ -39,7 +39,9 @@ type Defaults = typeof WET_SCENARIO;
 /** Returns the assessment of each forecast day. */
 export function assessWildfire(timeline: Timeline): (HazardAssessment | null)[] {
   const wetIndices = simulateForecastIndices(timeline, WET_SCENARIO);
-  const dryIndices = simulateForecastIndices(timeline, DRY_SCENARIO);
+  const dryIndices = hasMissingInputs(timeline)
+    ? simulateForecastIndices(timeline, DRY_SCENARIO)
+    : wetIndices;
   return wetIndices.map((fireWeatherIndex, dayOffset) => {
     if (!timeline.forecastDays[dayOffset]?.hasWeather) return null;
     const level = getWildfireLevel(fireWeatherIndex);
@@ -50,6 +52,10 @@ export function assessWildfire(timeline: Timeline): (HazardAssessment | null)[] 
       values: { fireWeatherIndex },
     };
   });
+}
+
+function hasMissingInputs({ days, hours }: Timeline): boolean {
+  return days.some(day => !day.isComplete) || hours.some(hour => hour.windSpeedKmh === null);
 }
 
 function getWildfireLevel(fireWeatherIndex: number): Level {

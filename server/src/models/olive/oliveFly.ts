@@ -73,7 +73,6 @@ export function createOliveFlyModel(
 ): RiskModel {
   return {
     lookaheadDayCount: 0,
-    infectionDates: [],
     assessDay: day => {
       const season = getSeason(day.date);
       const phase = getPhase(season, day.date);

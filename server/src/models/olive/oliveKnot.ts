@@ -1,12 +1,13 @@
 import { type Level, MAX_SCORE, MIN_ACTION_LEVEL } from '@rugiada/contract';
-import { maxBy } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 
-import { type AnnualPeriod, isInAnnualPeriod } from '../../calendar';
+import { type AnnualPeriod, isInAnnualPeriod, type LocalDate } from '../../calendar';
 import type { RiskReason } from '../../locales/messageKeys';
+import { getHailLevel } from '../hazards/hail';
 import { type Curve, interpolateCurve } from '../interpolate';
 import {
   createMinimumFactor,
-  MIN_HIGH_SCORE,
+  MIN_MEDIUM_SCORE,
   PROTECTION_LOOKAHEAD_DAYS,
   type RiskAssessment,
   type RiskModel,
@@ -45,11 +46,10 @@ interface Wound {
   reason: RiskReason;
 }
 
-interface WeatherWound extends Wound {
-  dayIndex: number;
-}
-
 const BASELINE_WOUND: Wound = { woundFactor: 0.1, reason: 'knotFewWounds' };
+const FROST_WOUND: Wound = { woundFactor: 0.6, reason: 'knotFrostWounds' };
+const SEVERE_FROST_WOUND: Wound = { woundFactor: 1, reason: 'knotFrostWounds' };
+const HAIL_WOUND: Wound = { woundFactor: 0.6, reason: 'knotHailWounds' };
 const SEASONAL_WOUNDS: readonly (Wound & { period: AnnualPeriod })[] = [
   { period: ['02-01', '04-30'], woundFactor: 0.45, reason: 'knotPruningWounds' },
   { period: ['05-01', '06-30'], woundFactor: 0.35, reason: 'knotLeafScars' },
@@ -60,53 +60,37 @@ const SEASONAL_WOUNDS: readonly (Wound & { period: AnnualPeriod })[] = [
  * Olive knot (Pseudomonas savastanoi): 100 × wound factor × rain factor × temperature factor.
  * No quantitative model was found in the literature, so every value is assumed.
  */
-export function createOliveKnotModel(
-  timeline: Timeline,
-  getHailLevel: (day: WeatherDay) => Level
-): RiskModel {
-  const weatherWounds = timeline.days
-    .map(day => findWeatherWound(day, getHailLevel(day)))
-    .filter(wound => wound !== null);
-  const assessDay = (day: WeatherDay): RiskAssessment =>
-    assessInfection(timeline, day, findLargestWound(weatherWounds, day));
+export function createOliveKnotModel(timeline: Timeline): RiskModel {
+  const getWeatherWound = memoize((day: WeatherDay) =>
+    findWeatherWound(day, getHailLevel(timeline, day))
+  );
+  const assessDay = memoize((day: WeatherDay) => {
+    const recentWounds = listTrailingDays(timeline, day, WOUND_HEALING_DAYS).map(getWeatherWound);
+    return assessInfection(timeline, day, findLargestWound(day.date, recentWounds.reverse()));
+  });
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
-    infectionDates: timeline.days
-      .filter(
-        day =>
-          sumTrailingRainMm(timeline, day, RAIN_DAY_COUNT) > 0 &&
-          assessDay(day).score >= MIN_HIGH_SCORE
-      )
-      .map(day => day.date),
+    isInfectionDay: day =>
+      sumTrailingRainMm(timeline, day, RAIN_DAY_COUNT) > 0 &&
+      assessDay(day).score >= MIN_MEDIUM_SCORE,
     assessDay,
   };
 }
 
-function findWeatherWound(
-  { index: dayIndex, hours, temperature }: WeatherDay,
-  hailLevel: Level
-): WeatherWound | null {
+function findWeatherWound({ hours, temperature }: WeatherDay, hailLevel: Level): Wound {
   const minC = temperature?.minC ?? Math.min(...hours.map(hour => hour.temperatureC ?? Infinity));
-  if (minC <= SEVERE_BARK_DAMAGE_TEMPERATURE_C) {
-    return { dayIndex, woundFactor: 1, reason: 'knotFrostWounds' };
-  }
-  if (minC <= BARK_DAMAGE_TEMPERATURE_C) {
-    return { dayIndex, woundFactor: 0.6, reason: 'knotFrostWounds' };
-  }
-  return hailLevel >= MIN_ACTION_LEVEL
-    ? { dayIndex, woundFactor: 0.6, reason: 'knotHailWounds' }
-    : null;
+  if (minC <= SEVERE_BARK_DAMAGE_TEMPERATURE_C) return SEVERE_FROST_WOUND;
+  if (minC <= BARK_DAMAGE_TEMPERATURE_C) return FROST_WOUND;
+  return hailLevel >= MIN_ACTION_LEVEL ? HAIL_WOUND : BASELINE_WOUND;
 }
 
-function findLargestWound(weatherWounds: readonly WeatherWound[], day: WeatherDay): Wound {
+function findLargestWound(date: LocalDate, woundsByAgeDays: readonly Wound[]): Wound {
   const seasonalWound =
-    SEASONAL_WOUNDS.find(({ period }) => isInAnnualPeriod(day.date, period)) ?? BASELINE_WOUND;
-  const healingWounds = weatherWounds
-    .filter(({ dayIndex }) => dayIndex <= day.index && day.index - dayIndex < WOUND_HEALING_DAYS)
-    .map(({ dayIndex, woundFactor, reason }) => ({
-      woundFactor: woundFactor * (1 - (day.index - dayIndex) / WOUND_HEALING_DAYS),
-      reason,
-    }));
+    SEASONAL_WOUNDS.find(({ period }) => isInAnnualPeriod(date, period)) ?? BASELINE_WOUND;
+  const healingWounds = woundsByAgeDays.map(({ woundFactor, reason }, ageDays) => ({
+    woundFactor: woundFactor * (1 - ageDays / WOUND_HEALING_DAYS),
+    reason,
+  }));
   return maxBy([seasonalWound, ...healingWounds], wound => wound.woundFactor);
 }
 

@@ -11,7 +11,7 @@ import {
   type RiskModel,
 } from '../riskModel';
 import type { Timeline } from '../weather/timeline';
-import { isWetnessKnown, listDailyPeakEvents, type WetnessEvent } from '../weather/wetness';
+import { isWetnessKnown, createPeakEventLookup, type WetnessEvent } from '../weather/wetness';
 
 /** Limits of the infection model of Viruega et al. 2011. Published. */
 const MIN_TEMPERATURE_C = 0;
@@ -48,18 +48,16 @@ function scoreEvent(event: WetnessEvent): number {
 
 /** Peacock spot (Venturia oleaginea). */
 export function createPeacockSpotModel(timeline: Timeline): RiskModel {
-  const dailyEvents = listDailyPeakEvents(
+  const getEvent = createPeakEventLookup(
     timeline,
     hour => (hour.precipitationMm ?? 0) >= MIN_DISPERSAL_RAIN_MM,
     scoreEvent
   );
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
-    infectionDates: timeline.days
-      .filter(day => calculateInfectionSeverity(dailyEvents[day.index]) > 0)
-      .map(day => day.date),
+    isInfectionDay: day => calculateInfectionSeverity(getEvent(day)) > 0,
     assessDay: day => {
-      const event = dailyEvents[day.index];
+      const event = getEvent(day);
       const { weight, reasons } = getSeasonalActivity(day.date);
       return {
         score: event ? scoreEvent(event) * weight : 0,

@@ -28,7 +28,6 @@ export function createBerryMothModel(
 ): RiskModel {
   return {
     lookaheadDayCount: 0,
-    infectionDates: [],
     assessDay: ({ date }) => {
       const phase = getPhase(getSeason(date), date);
       if (!isVineInSeason(phase)) return assessVineOutOfSeason(phase);

@@ -20,7 +20,8 @@ import type { Timeline, WeatherDay } from '../weather/timeline';
 import {
   isWetHour,
   isWetnessKnown,
-  listDailyPeakEvents,
+  createPeakEventLookup,
+  type PeakEventLookup,
   type WetnessEvent,
 } from '../weather/wetness';
 
@@ -70,30 +71,29 @@ function scoreEvent(event: WetnessEvent | undefined): number {
   return interpolateCurve(SCORE_BY_LOGIT, logit);
 }
 
-/** Returns each day's wetness event, which is the same for all varieties. */
-export function listBotrytisEvents(timeline: Timeline): (WetnessEvent | undefined)[] {
-  return listDailyPeakEvents(timeline, isWetHour, scoreEvent);
+/** The wetness events are the same for all varieties. */
+export function createBotrytisEventLookup(timeline: Timeline): PeakEventLookup {
+  return createPeakEventLookup(timeline, isWetHour, scoreEvent);
 }
 
 /** Grey mould (Botrytis cinerea). */
 export function createBotrytisModel(
   timeline: Timeline,
-  dailyEvents: readonly (WetnessEvent | undefined)[],
+  getEvent: PeakEventLookup,
   getSeason: SeasonLookup
 ): RiskModel {
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
-    infectionDates: timeline.days
-      .filter(day => scoreEvent(dailyEvents[day.index]) >= MIN_MEDIUM_SCORE)
-      .map(day => day.date)
-      .filter(date => hasSusceptibleCanopy(getSeason(date), date)),
+    isInfectionDay: day =>
+      hasSusceptibleCanopy(getSeason(day.date), day.date) &&
+      scoreEvent(getEvent(day)) >= MIN_MEDIUM_SCORE,
     assessDay: day => {
       const season = getSeason(day.date);
       const phase = getPhase(season, day.date);
       if (!isVineInSeason(phase)) return assessVineOutOfSeason(phase);
       if (phase === 'budbreak') return createOutOfSeasonAssessment('botrytisNoBunches');
 
-      const event = dailyEvents[day.index];
+      const event = getEvent(day);
       const stageWeight = interpolateSeasonalCurve(STAGE_WEIGHTS, season, day.date);
       return {
         score: scoreEvent(event) * stageWeight,

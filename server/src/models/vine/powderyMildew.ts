@@ -64,7 +64,6 @@ export function createPowderyMildewModel(
 ): RiskModel {
   return {
     lookaheadDayCount: 0,
-    infectionDates: [],
     assessDay: day => {
       const season = getSeason(day.date);
       const phase = getPhase(season, day.date);

@@ -25,8 +25,10 @@ export function createHourlySeries(
   }
   padSeriesUntil(endMs + millisecondsInHour);
 
-  fillShortGaps(series, 'temperatureC');
-  fillShortGaps(series, 'relativeHumidityPct');
+  if (series.some(hour => hour.temperatureC === null || hour.relativeHumidityPct === null)) {
+    fillShortGaps(series, 'temperatureC');
+    fillShortGaps(series, 'relativeHumidityPct');
+  }
   return series;
 }
 

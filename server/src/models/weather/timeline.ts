@@ -54,6 +54,8 @@ export interface Timeline {
   hours: WeatherHour[];
   /** Consecutive days, from 1 December of the previous year to the last forecast day. */
   days: WeatherDay[];
+  /** The part of `days` before the bulletin's date. */
+  pastDays: WeatherDay[];
   /** The last 14 of `days`, from the bulletin's date. */
   forecastDays: WeatherDay[];
 }
@@ -69,7 +71,13 @@ export function createTimeline(inputHours: readonly WeatherHour[], validDate: Lo
     const interval = { startMs: days.at(-1)?.endMs ?? startMs, endMs: getLocalTimeMs(date, 24) };
     days.push(aggregateDay(days.length, date, interval, sliceHours({ startMs, hours }, interval)));
   }
-  return { startMs, hours, days, forecastDays: days.slice(-FORECAST_DAY_COUNT) };
+  return {
+    startMs,
+    hours,
+    days,
+    pastDays: days.slice(0, -FORECAST_DAY_COUNT),
+    forecastDays: days.slice(-FORECAST_DAY_COUNT),
+  };
 }
 
 function aggregateDay(

@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { maxBy } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 
 import { listTrailingHours, sliceHours, type Timeline, type WeatherDay } from './timeline';
 import type { WeatherHour } from '../../weather/weatherHour';
@@ -21,6 +21,9 @@ export interface WetnessEvent {
   /** Includes the dry hours that the event bridges. */
   meanTemperatureC: number;
 }
+
+/** Returns the event at the wet hour of `day` that scores highest. */
+export type PeakEventLookup = (day: WeatherDay) => WetnessEvent | undefined;
 
 type HourPredicate = (hour: WeatherHour) => boolean;
 
@@ -61,19 +64,18 @@ function extendEvent(event: WetnessEvent | null, hour: WeatherHour): WetnessEven
   };
 }
 
-/** Returns, for each day of `timeline`, the event at the wet hour that scores highest. */
-export function listDailyPeakEvents(
+export function createPeakEventLookup(
   timeline: Timeline,
   isEventStart: HourPredicate,
   scoreEvent: (event: WetnessEvent) => number
-): (WetnessEvent | undefined)[] {
+): PeakEventLookup {
   const hourlyEvents = {
     startMs: timeline.startMs,
     hours: trackWetnessEvents(timeline.hours, isEventStart),
   };
 
   // Reversed, so that the later hour wins a tie and the event has its full length.
-  return timeline.days.map(day =>
+  return memoize((day: WeatherDay) =>
     maxBy(sliceHours(hourlyEvents, day).filter(endsInWetHour).reverse(), scoreEvent)
   );
 }

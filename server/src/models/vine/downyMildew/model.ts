@@ -1,5 +1,5 @@
 import { MAX_SCORE } from '@rugiada/contract';
-import { sumBy, union } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import type { LocalDate } from '../../../calendar';
 import type { RiskReason } from '../../../locales/messageKeys';
@@ -42,11 +42,14 @@ export function createDownyMildewModel(
 ): RiskModel {
   const epidemic = simulateEpidemic(weather.knownScenario, getSeason);
   const worstCaseEpidemic = simulateEpidemic(weather.worstCaseScenario, getSeason);
-  const primaryInfectionDates = epidemic.incubations.map(({ infectionDate }) => infectionDate);
+  const infectionDates = new Set([
+    ...epidemic.incubations.map(({ infectionDate }) => infectionDate),
+    ...epidemic.secondaryInfectionDates,
+  ]);
 
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
-    infectionDates: union(primaryInfectionDates, epidemic.secondaryInfectionDates).sort(),
+    isInfectionDay: day => infectionDates.has(day.date),
     assessDay: day => {
       const season = getSeason(day.date);
       const phase = getPhase(season, day.date);

@@ -51,13 +51,12 @@ export function findInfectingRain(timeline: Timeline, day: WeatherDay): Infectin
   if (sumTrailingRainMm(timeline, day, 2) < MIN_RAIN_MM) return null;
 
   const windows = listRainWindows(timeline, day).filter(({ rainMm }) => rainMm >= MIN_RAIN_MM);
-  const window = windows
-    .toSorted((first, second) => second.rainMm - first.rainMm)
-    .find(isWarmEnough);
   const onsetHour = windows
     .find(isWarmEnough)
     ?.hours.find(hour => (hour.precipitationMm ?? 0) >= MIN_RAIN_ONSET_MM);
-  return window && onsetHour ? { window, startMs: onsetHour.timeMs - millisecondsInHour } : null;
+  if (!onsetHour) return null;
+  const window = windows.sort((first, second) => second.rainMm - first.rainMm).find(isWarmEnough);
+  return window ? { window, startMs: onsetHour.timeMs - millisecondsInHour } : null;
 }
 
 /** Of equally wet windows this returns the last, which on a dry day is the day itself. */
