@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
 
 import type { WebDocumentViewProps } from '@/device/WebDocumentView';
 
@@ -14,7 +14,8 @@ export function IframeDocumentView({ html, ref, onMessage }: WebDocumentViewProp
     postMessage: message => iframeRef.current?.contentWindow?.postMessage(message, '*'),
   }));
 
-  useEffect(() => {
+  // A passive effect can run after the document has sent its first message.
+  useLayoutEffect(() => {
     function handleMessage(event: MessageEvent<string>): void {
       if (event.source === iframeRef.current?.contentWindow) onMessage(event.data);
     }
@@ -23,11 +24,6 @@ export function IframeDocumentView({ html, ref, onMessage }: WebDocumentViewProp
   }, [onMessage]);
 
   return (
-    <iframe
-      ref={iframeRef}
-      srcDoc={htmlWithBridge}
-      sandbox="allow-scripts"
-      style={{ flex: 1, minHeight: 0, border: 0 }}
-    />
+    <iframe ref={iframeRef} srcDoc={htmlWithBridge} style={{ flex: 1, minHeight: 0, border: 0 }} />
   );
 }

@@ -1,4 +1,5 @@
 import type { Position } from '@rugiada/contract';
+import { once } from 'es-toolkit';
 import { control, latLngBounds, Map as LeafletMap } from 'leaflet';
 
 import { MAP_BOUNDS } from '@/components/map/mapBounds';
@@ -14,6 +15,16 @@ const BOUNDS = latLngBounds(
   [MAP_BOUNDS.south, MAP_BOUNDS.west],
   [MAP_BOUNDS.north, MAP_BOUNDS.east]
 );
+
+/** West of the middle of the map, so that a narrow viewport starts on most of the district's towns. */
+const OVERVIEW_CENTER = { lat: 41.1, lng: 14.86 };
+
+/** Skips a height of 0, which the view has before its first layout and while it is hidden. */
+function addLayoutListener(listener: () => void): void {
+  new ResizeObserver(() => {
+    if (document.body.clientHeight > 0) listener();
+  }).observe(document.body);
+}
 
 function applyColors(colors: MapColors): void {
   for (const [name, color] of Object.entries(colors)) {
@@ -42,10 +53,10 @@ function createMap(pinPosition: Position | null): LeafletMap {
   });
   map.setMinZoom(calculateCoverZoom(map));
   if (pinPosition) map.setView([pinPosition.lat, pinPosition.lon], DETAIL_ZOOM);
-  else map.setView(BOUNDS.getCenter(), MIN_ZOOM);
+  else map.setView(OVERVIEW_CENTER, MIN_ZOOM);
 
   // Leaflet's own handler keeps the centre, which shifts the map when the card below it grows.
-  window.addEventListener('resize', () => map.invalidateSize({ pan: false }));
+  addLayoutListener(() => map.invalidateSize({ pan: false }));
   return map;
 }
 
@@ -63,12 +74,6 @@ function connectZoomButtons(map: LeafletMap): void {
   sendZoomState();
 }
 
-/** The script can run before the native view has a size, and the initial view depends on it. */
-function waitForLayout(onLayout: () => void): void {
-  if (window.innerHeight > 0) onLayout();
-  else window.addEventListener('resize', () => waitForLayout(onLayout), { once: true });
-}
-
 addCommandListener('setColors', ({ colors }) => applyColors(colors));
 
 addCommandListener('initialize', ({ colors, pinPosition }) => {
@@ -83,4 +88,4 @@ addCommandListener('initialize', ({ colors, pinPosition }) => {
   connectZoomButtons(map);
 });
 
-waitForLayout(() => sendEvent({ type: 'documentLoaded' }));
+addLayoutListener(once(() => sendEvent({ type: 'documentLoaded' })));

@@ -7,6 +7,9 @@ import { DETAIL_ZOOM, OVERVIEW_ZOOM } from '../tileGrid';
 const PIN_WIDTH_PX = 44;
 const PIN_HEIGHT_PX = 54;
 
+/** Keeps the pin clear of the zoom buttons and the scale bar. */
+const EDGE_PADDING_PX = 84;
+
 const PIN_ICON = divIcon({
   className: 'pin',
   iconSize: [PIN_WIDTH_PX, PIN_HEIGHT_PX],
@@ -22,8 +25,8 @@ export function addPin(map: LeafletMap, initialPosition: Position | null): void 
   if (initialPosition) pin.setLatLng([initialPosition.lat, initialPosition.lon]).addTo(map);
 
   function panToPin(): void {
-    if (map.hasLayer(pin))
-      map.panInside(pin.getLatLng(), { padding: [PIN_WIDTH_PX, PIN_HEIGHT_PX] });
+    if (!map.hasLayer(pin)) return;
+    map.panInside(pin.getLatLng(), { padding: [EDGE_PADDING_PX, EDGE_PADDING_PX] });
   }
 
   function sendPosition(): void {
@@ -35,8 +38,11 @@ export function addPin(map: LeafletMap, initialPosition: Position | null): void 
     pin.setLatLng(latlng).addTo(map);
     sendPosition();
     // In the overview a fingertip covers several kilometres.
-    if (map.getZoom() <= OVERVIEW_ZOOM) map.setZoomAround(latlng, DETAIL_ZOOM);
-    else panToPin();
+    if (map.getZoom() <= OVERVIEW_ZOOM) {
+      map.once('zoomend', panToPin).setZoomAround(latlng, DETAIL_ZOOM);
+    } else {
+      panToPin();
+    }
   });
   map.on('resize', panToPin);
   pin.on('dragend', sendPosition).on('dragend', panToPin);
