@@ -7,13 +7,14 @@ import type {
   NotificationPermission,
 } from '@/services/alerts/alertAdapters';
 
-/** `granted` is unsuitable: on Android 13 it ignores whether the app's notifications are enabled. */
+/** From Android 13, `granted` covers only the prompt, while `status` also covers the settings. */
 function parsePermission({
   status,
+  granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return canAskAgain ? 'requestable' : 'denied';
+  return canAskAgain && !granted ? 'requestable' : 'denied';
 }
 
 async function requestNotification(

@@ -3,12 +3,9 @@ import { type Alert, riskCodeSchema } from '@rugiada/contract';
 
 import { useBulletin } from '@/contexts/BulletinContext';
 
-import { useCurrentDate } from './useCurrentDate';
-
 /** Returns a function that opens the screen which explains an alert. */
 export function useOpenAlert(): (alert: Alert) => void {
   const navigation = useNavigation();
-  const currentDate = useCurrentDate();
   const { refresh } = useBulletin();
 
   return ({ type, variety, date }) => {
@@ -18,8 +15,7 @@ export function useOpenAlert(): (alert: Alert) => void {
     if (riskCode) {
       navigation.navigate('RiskDetail', { code: riskCode, variety });
     } else {
-      // A bulletin has no hazards for past days.
-      navigation.navigate('HazardDay', { date: date < currentDate ? currentDate : date });
+      navigation.navigate('HazardDay', { date });
     }
   };
 }

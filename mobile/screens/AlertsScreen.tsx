@@ -13,8 +13,7 @@ import { useNotificationStatus } from '@/hooks/useNotificationStatus';
 import { useOpenAlert } from '@/hooks/useOpenAlert';
 import { useSave } from '@/hooks/useSave';
 import type { ScreenProps } from '@/navigation/routes';
-import { RETENTION_DAYS } from '@/services/alerts/alertRecord';
-import type { InboxEntry } from '@/services/alerts/inbox.service';
+import { INBOX_RETENTION_DAYS, type InboxEntry } from '@/services/alerts/inbox.service';
 
 export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>): ReactElemen
           <EmptyView
             icon="bell-outline"
             title={t('alerts.empty.title')}
-            message={t('alerts.empty.message', { dayCount: RETENTION_DAYS })}
+            message={t('alerts.empty.message', { dayCount: INBOX_RETENTION_DAYS })}
           >
             <LastCheckCaption />
           </EmptyView>

@@ -5,8 +5,11 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
-import { RETENTION_DAYS } from '@/services/alerts/alertRecord';
-import { getEntryKey, type InboxEntry } from '@/services/alerts/inbox.service';
+import {
+  getEntryKey,
+  INBOX_RETENTION_DAYS,
+  type InboxEntry,
+} from '@/services/alerts/inbox.service';
 import { SCREEN_PADDING } from '@/theme/metrics';
 import { formatIsoDate } from '@/utils/dates';
 
@@ -19,7 +22,7 @@ interface AlertListProps {
   onPressEntry: (entry: InboxEntry) => void;
 }
 
-/** The latest day comes first. Within a day, the order of arrival puts the most urgent alert first. */
+/** The latest day comes first. A day keeps the order of arrival, which is by urgency in a poll. */
 function groupEntriesByDay(entries: InboxEntry[]): { key: string; data: InboxEntry[] }[] {
   const entriesByDate = groupBy(entries, ({ time }) => formatIsoDate(new Date(time)));
   const sections = Object.entries(entriesByDate).map(([key, data]) => ({ key, data }));
@@ -50,7 +53,9 @@ export function AlertList({ entries, header, onPressEntry }: AlertListProps): Re
       ListFooterComponent={
         <View style={styles.footer}>
           <LastCheckCaption />
-          <AppText variant="caption">{t('alerts.retention', { dayCount: RETENTION_DAYS })}</AppText>
+          <AppText variant="caption">
+            {t('alerts.retention', { dayCount: INBOX_RETENTION_DAYS })}
+          </AppText>
         </View>
       }
     />

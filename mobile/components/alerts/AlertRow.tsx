@@ -28,7 +28,7 @@ interface AlertRowProps {
 }
 
 function formatAlertDate({ type, date }: Alert, t: TFunction, { formatDate }: Formatters): string {
-  const day = formatDate(date, 'EEEE d MMMM');
+  const day = formatDate(date, 'EEEE d\u00a0MMMM');
   if (!isFrostType(type)) return upperFirst(day);
   return t('alerts.night', { previousDay: formatDate(addCalendarDays(date, -1), 'EEEE'), day });
 }
@@ -40,6 +40,7 @@ export function AlertRow({
   const { t } = useTranslation();
   const colors = useColors();
   const formatters = useFormatters();
+  // The body is the server's text, which cannot be translated after a language change.
   const isInCurrentLanguage = language === useLanguage();
   return (
     <Touchable onPress={onPress}>

@@ -5,7 +5,7 @@ import type { LocalizationService } from '../localization.service';
 import type { ProfileStore } from '../profile.service';
 import type { AlertRecord } from './alertRecord';
 
-/** `requestable` means that the system can still prompt; after `denied` only its settings can grant. */
+/** While `requestable`, the system can prompt. After `denied`, only its settings can grant. */
 export const NOTIFICATION_PERMISSIONS = ['granted', 'requestable', 'denied'] as const;
 
 export type NotificationPermission = (typeof NOTIFICATION_PERMISSIONS)[number];

@@ -2,10 +2,7 @@ import { type Alert, alertSchema, getCellId, type Position } from '@rugiada/cont
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { getNotificationType, isPersistentType } from './alertTypes';
-
-export const RETENTION_DAYS = 14;
-const PERSISTENT_REPEAT_INTERVAL_DAYS = 7;
+import { getNotificationType, getReminderIntervalDays, isPersistentType } from './alertTypes';
 
 export const alertRecordSchema = z.object({
   alert: alertSchema,
@@ -24,23 +21,24 @@ export function getRecordId({ alert, time }: AlertRecord): string {
   return `${alert.type}_${alert.date}_${time}`;
 }
 
-/** The result is never negative, so that setting the phone's clock back cannot block alerts for long. */
+/** Never negative, so that setting the phone's clock back cannot block alerts for long. */
 export function calculateIntervalDays(record: AlertRecord, time: Date): number {
   return Math.abs(time.getTime() - Date.parse(record.time)) / millisecondsInDay;
 }
 
 export function dropExpiredRecords<Item extends AlertRecord>(
   records: Item[],
+  retentionDays: number,
   currentTime: Date
 ): Item[] {
-  return records.filter(record => calculateIntervalDays(record, currentTime) < RETENTION_DAYS);
+  return records.filter(record => calculateIntervalDays(record, currentTime) < retentionDays);
 }
 
 /** True if `record` has the same subject as `earlierRecord` and no higher level. */
 export function isDuplicateRecord(record: AlertRecord, earlierRecord: AlertRecord): boolean {
   const { type, date, level } = record.alert;
   const isSamePeriod = isPersistentType(type)
-    ? calculateIntervalDays(earlierRecord, new Date(record.time)) < PERSISTENT_REPEAT_INTERVAL_DAYS
+    ? calculateIntervalDays(earlierRecord, new Date(record.time)) < getReminderIntervalDays(type)
     : date === earlierRecord.alert.date;
   return (
     isSamePeriod &&

@@ -9,7 +9,6 @@ import type { BulletinService } from '../bulletin.service';
 import type { LocalizationService } from '../localization.service';
 import type { FarmProfile, ProfileStore } from '../profile.service';
 import { createStoredListSchema, type StorageService, type StoredValue } from '../storage.service';
-import { getRecordId } from './alertRecord';
 import { createDeliveryService } from './delivery.service';
 import { createInboxService, type InboxService } from './inbox.service';
 import { type NotificationPreference, notificationPreferenceSchema } from './notificationRules';
@@ -26,7 +25,7 @@ export interface AlertService extends PermissionService {
   checkAlerts(): Promise<void>;
   /** Does what a mounted app would: loads storage, updates the bulletin and checks alerts. */
   runBackgroundCheck(): Promise<void>;
-  /** Marks a tapped notification as read and returns its alert. A repeated call returns undefined. */
+  /** Marks a tapped notification as read and returns its alert, or undefined if called again. */
   openNotification(notificationId: string): Promise<Alert | undefined>;
   /** Removes the notifications and the background task, and discards a check in progress. */
   reset(): Promise<void>;
@@ -49,11 +48,6 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
   const lastCheckedAt = storage.defineValue({
     key: 'alertsCheckedAt',
     schema: z.iso.datetime().nullable(),
-    defaultValue: null,
-  });
-  const lastOpenedId = storage.defineValue({
-    key: 'lastOpenedNotificationId',
-    schema: z.string().nullable(),
     defaultValue: null,
   });
 
@@ -83,7 +77,8 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     return mutex.runExclusive(async () => {
       const farm = profile.getValue();
       if (!farm || isReset) return undefined;
-      await notifier.recordDueNotifications();
+      // A full disk must not prevent a notification.
+      await notifier.recordDueNotifications().catch(console.warn);
       return operation(farm);
     });
   }
@@ -127,18 +122,6 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     await runExclusive(delivery.updateFrostSchedule);
   }
 
-  async function openNotification(notificationId: string): Promise<Alert | undefined> {
-    const record = notifier
-      .listShownNotifications()
-      .find(shownRecord => getRecordId(shownRecord) === notificationId);
-    // The system can report the tap that started the app again, also after a restart.
-    if (!record || lastOpenedId.getValue() === notificationId) return undefined;
-    await Promise.all([lastOpenedId.update(() => notificationId), inbox.markAsRead(record)]).catch(
-      console.warn
-    );
-    return record.alert;
-  }
-
   async function reset(): Promise<void> {
     isReset = true;
     await mutex.runExclusive(() =>
@@ -158,7 +141,8 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     setNotificationPreference,
     checkAlerts,
     runBackgroundCheck,
-    openNotification: notificationId => runExclusive(() => openNotification(notificationId)),
+    openNotification: notificationId =>
+      runExclusive(() => notifier.openNotification(notificationId)),
     reset,
   };
 }

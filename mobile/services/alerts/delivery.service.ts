@@ -41,7 +41,7 @@ export function createDeliveryService({
   notifications,
   notifier,
 }: DeliveryServiceDependencies): DeliveryService {
-  /** Android before version 13 grants the permission without asking, so the token is the consent. */
+  /** Android before 13 grants the permission without asking, so the token records the consent. */
   async function canNotify({ deviceToken }: FarmProfile): Promise<boolean> {
     return deviceToken !== null && (await notifications.getPermission()) === 'granted';
   }

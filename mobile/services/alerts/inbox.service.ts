@@ -14,6 +14,8 @@ import {
 } from './alertRecord';
 import { matchesCropSelection } from './notificationRules';
 
+export const INBOX_RETENTION_DAYS = 14;
+
 const inboxEntrySchema = alertRecordSchema.extend({
   language: languageSchema,
   isRead: z.boolean(),
@@ -21,7 +23,7 @@ const inboxEntrySchema = alertRecordSchema.extend({
 
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;
 
-/** The list behind the header's bell. The notification limits and permission do not apply to it. */
+/** The list that the header's bell opens. Notification limits and permission do not apply. */
 export interface InboxService {
   /** In order of arrival. */
   entries: StoredValue<InboxEntry[]>;
@@ -44,7 +46,7 @@ export function listVisibleEntries(
   profile: FarmProfile,
   currentTime: Date
 ): InboxEntry[] {
-  return dropExpiredRecords(entries, currentTime).filter(
+  return dropExpiredRecords(entries, INBOX_RETENTION_DAYS, currentTime).filter(
     ({ alert, cellId }) => cellId === getCellId(profile) && matchesCropSelection(alert, profile)
   );
 }
@@ -76,7 +78,7 @@ export function createInboxService({
         entry => getEntryKey(entry) !== getEntryKey(record)
       );
       const newEntry = { ...record, language: localization.getLanguage(), isRead: false };
-      return dropExpiredRecords([...otherEntries, newEntry], currentTime);
+      return dropExpiredRecords([...otherEntries, newEntry], INBOX_RETENTION_DAYS, currentTime);
     });
   }
 

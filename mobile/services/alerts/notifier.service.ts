@@ -1,5 +1,6 @@
-import { hazardTypeSchema } from '@rugiada/contract';
+import { type Alert, hazardTypeSchema } from '@rugiada/contract';
 import { differenceBy, unionBy } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { Clock } from '@/device/adapters';
 
@@ -11,7 +12,7 @@ import {
   dropExpiredRecords,
   getRecordId,
 } from './alertRecord';
-import { getNotificationType, isFrostType } from './alertTypes';
+import { getNotificationType, isFrostType, MAX_REMINDER_INTERVAL_DAYS } from './alertTypes';
 import type { InboxService } from './inbox.service';
 import { isSilentAlert } from './nightHours';
 import { isWithinLimits } from './notificationRules';
@@ -26,8 +27,9 @@ export interface NotifierService {
   showNotification(record: AlertRecord): Promise<void>;
   /** Makes `records` the only scheduled notifications. */
   replaceSchedule(records: AlertRecord[]): Promise<void>;
-  /** Records the scheduled notifications whose time has passed as shown, and lists them in the inbox. */
+  /** Records each scheduled notification whose time has passed as shown, also in the inbox. */
   recordDueNotifications(): Promise<void>;
+  openNotification(notificationId: string): Promise<Alert | undefined>;
 }
 
 interface NotifierServiceDependencies {
@@ -62,10 +64,19 @@ export function createNotifierService({
     schema,
     defaultValue: [],
   });
+  const lastOpenedId = storage.defineValue({
+    key: 'lastOpenedNotificationId',
+    schema: z.string().nullable(),
+    defaultValue: null,
+  });
 
   function addShownRecord(record: AlertRecord): Promise<void> {
     return shownRecords.update(records =>
-      dropExpiredRecords(unionBy(records, [record], getRecordId), clock.getCurrentTime())
+      dropExpiredRecords(
+        unionBy(records, [record], getRecordId),
+        MAX_REMINDER_INTERVAL_DAYS,
+        clock.getCurrentTime()
+      )
     );
   }
 
@@ -105,10 +116,23 @@ export function createNotifierService({
     }
   }
 
+  async function openNotification(notificationId: string): Promise<Alert | undefined> {
+    const record = shownRecords
+      .getValue()
+      .find(shownRecord => getRecordId(shownRecord) === notificationId);
+    // The system can report the tap that started the app again, also after a restart.
+    if (!record || lastOpenedId.getValue() === notificationId) return undefined;
+    await Promise.all([lastOpenedId.update(() => notificationId), inbox.markAsRead(record)]).catch(
+      console.warn
+    );
+    return record.alert;
+  }
+
   return {
     listShownNotifications: shownRecords.getValue,
     showNotification,
     replaceSchedule,
     recordDueNotifications,
+    openNotification,
   };
 }
