@@ -1,7 +1,7 @@
 import type { GardenItem } from '@rugiada/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
@@ -9,6 +9,9 @@ import type { Palette } from '@/theme/colors';
 import { PILL_RADIUS } from '@/theme/metrics';
 
 import { GardenCropIcon } from './GardenCropIcon';
+
+/** The width of the longest word in a crop name. With less room, the accessory wraps. */
+const MIN_NAME_WIDTH = 100;
 
 interface GardenItemRowProps {
   item: GardenItem;
@@ -20,6 +23,7 @@ export function GardenItemRow({ item, accessory }: GardenItemRowProps): ReactEle
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const { cropId, cropName, sowingMethod, frostClass, landrace, action } = item;
   const isLandraceVisible = landrace !== null && landrace !== cropName && action !== 'protect';
   return (
@@ -29,16 +33,16 @@ export function GardenItemRow({ item, accessory }: GardenItemRowProps): ReactEle
       </View>
       <View style={styles.content}>
         <View style={styles.heading}>
-          <AppText variant="row" style={styles.name}>
-            {cropName}
-          </AppText>
+          <View style={[styles.texts, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+            <AppText variant="row">{cropName}</AppText>
+            <AppText variant="caption">
+              {sowingMethod
+                ? t(`crops.garden.sowingMethod.${sowingMethod}`)
+                : t(`crops.garden.frostClass.${frostClass}`)}
+            </AppText>
+          </View>
           {accessory}
         </View>
-        <AppText variant="caption">
-          {sowingMethod
-            ? t(`crops.garden.sowingMethod.${sowingMethod}`)
-            : t(`crops.garden.frostClass.${frostClass}`)}
-        </AppText>
         {isLandraceVisible && (
           <AppText variant="caption" color={colors.crop.garden.foreground}>
             {t('crops.garden.landrace', { landrace })}
@@ -66,7 +70,7 @@ const createStyles = (colors: Palette) =>
       borderRadius: PILL_RADIUS,
       backgroundColor: colors.crop.garden.background,
     },
-    content: { flex: 1, justifyContent: 'center' },
-    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    name: { flexGrow: 1 },
+    content: { flex: 1, justifyContent: 'center', gap: 2 },
+    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+    texts: { flexGrow: 1, flexShrink: 1 },
   });
