@@ -5,6 +5,7 @@ import {
   listUpcomingNights,
 } from '@/utils/gardenFrost';
 
+import { createForecastDayFixture } from '../support/mobile/bulletinFixtures';
 import {
   createForecastWithMinima,
   createGardenItemFixture,
@@ -28,6 +29,12 @@ describe('listUpcomingNights', () => {
     ['09:00', '2027-05-12'],
   ])('starts at %s with the night that ends on %s', (localTime, expectedDate) => {
     expect(listNights([], localTime)[0].date).toBe(expectedDate);
+  });
+
+  it('uses nightMinimumC when tMin belongs to the following evening', () => {
+    const forecast = [createForecastDayFixture({ nightMinimumC: 5.7, tMin: 1 })];
+
+    expect(listUpcomingNights(forecast, new Date('2027-05-11T07:30'))[0].minTemperatureC).toBe(5.7);
   });
 
   it('classifies a day that is absent from the forecast as unknown', () => {

@@ -38,6 +38,7 @@ export async function fetchFallbackForecast(
     date,
     tMin: daily.temperature_2m_min[index] ?? null,
     tMax: daily.temperature_2m_max[index] ?? null,
+    nightMinimumC: null,
     rainMm: daily.precipitation_sum[index] ?? null,
     windGustKmh: daily.wind_gusts_10m_max[index] ?? null,
     humidityPct: daily.relative_humidity_2m_mean?.[index] ?? null,

@@ -24,17 +24,18 @@ export interface KnownNight {
   minTemperatureC: number;
 }
 
-export type SowingWindow =
+type SowingWindow =
   { status: 'open' | 'closed' | 'unknown' } | { status: 'upcoming'; startDate: string };
 
-export type PlantingStatus = 'safe' | 'upcoming' | 'unsafe' | 'unknown';
+type PlantingStatus = 'safe' | 'upcoming' | 'unsafe' | 'unknown';
 
-/** Returns the nights that have not ended, each with the minimum of the day on which it ends. */
+/** Returns the nights that have not ended. `tMin` replaces a missing `nightMinimumC`. */
 export function listUpcomingNights(forecast: ForecastDay[], currentTime: Date): Night[] {
   const dates = listDates(formatIsoDate(currentTime), FORECAST_DAY_COUNT);
   const upcomingDates = currentTime.getHours() < NIGHT_END_HOUR ? dates : dates.slice(1);
   return upcomingDates.map(date => {
-    const minTemperatureC = forecast.find(day => day.date === date)?.tMin ?? null;
+    const day = forecast.find(entry => entry.date === date);
+    const minTemperatureC = day?.nightMinimumC ?? day?.tMin ?? null;
     if (minTemperatureC === null) return { date, status: 'unknown', minTemperatureC };
     const status = minTemperatureC <= GARDEN_FROST_THRESHOLD_C ? 'frost' : 'safe';
     return { date, status, minTemperatureC };

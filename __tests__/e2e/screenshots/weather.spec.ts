@@ -42,6 +42,18 @@ test('frost in the following night, and a model estimate', async ({ app, page, t
   await app.saveScreenshot('hazard-day-estimate');
 });
 
+test('a day that has passed', async ({ app, page, t }) => {
+  await page.clock.install();
+  await app.open();
+  await openWeather(app, t, 3);
+  await getDayColumn(page, t, 0).click();
+
+  await page.clock.fastForward('17:00:00');
+
+  await expect(page.getByText(t('weather.day.past.title'))).toBeVisible();
+  await app.saveScreenshot('hazard-day-past');
+});
+
 test('Open-Meteo fallback without a bulletin', async ({ app, page, t }) => {
   await page.route('**/bulletin?*', route => route.abort());
   await app.open();

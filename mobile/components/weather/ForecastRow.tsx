@@ -20,7 +20,7 @@ import { ConditionIcon } from './ConditionIcon';
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
 
 interface ForecastRowProps {
-  day: Omit<ForecastDay, 'source'>;
+  day: Omit<ForecastDay, 'source' | 'nightMinimumC'>;
   temperatureScale: TemperatureRange;
 }
 
