@@ -21,6 +21,10 @@ export const forecastDaySchema = z.object({
   date: z.iso.date(),
   tMin: z.number().nullable(),
   tMax: z.number().nullable(),
+  nightMinimumC: z
+    .number()
+    .nullable()
+    .describe('From 18:00 on the day before to 09:00. Null in weatherHistory.'),
   rainMm: z.number().nullable(),
   windGustKmh: z.number().nullable(),
   humidityPct: z.number().nullable(),

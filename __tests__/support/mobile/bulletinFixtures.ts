@@ -60,6 +60,7 @@ export function createRiskFixture({ code = 'downy_mildew', score = 10, ...overri
     headline: null,
     isCopperAdvised: false,
     trend: Array(14).fill(score),
+    eventStartsAt: null,
     lastInfectionDate: null,
     nextInfectionDate: null,
     susceptibility:
@@ -87,6 +88,7 @@ export function createForecastDayFixture(overrides = {}) {
     date: FIXTURE_DATE,
     tMin: 12,
     tMax: 23,
+    nightMinimumC: null,
     rainMm: 0,
     windGustKmh: 19,
     humidityPct: 64,

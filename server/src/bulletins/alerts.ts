@@ -122,7 +122,8 @@ function listGardenFrostAlerts(
   return imminentHazards
     .filter(({ type, level }) => type === 'frost' && level > 0)
     .map(({ date }) => {
-      const minTemperatureC = bulletin.forecast.find(day => day.date === date)?.tMin ?? Infinity;
+      const forecastDay = bulletin.forecast.find(day => day.date === date);
+      const minTemperatureC = forecastDay?.nightMinimumC ?? forecastDay?.tMin ?? Infinity;
       const level =
         date === risk.peakDate
           ? risk.level

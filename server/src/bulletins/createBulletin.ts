@@ -30,7 +30,7 @@ export function createBulletin(input: BulletinInput): Bulletin {
     seasonalAdvice: listSeasonalAdvice(context),
     phenology: listPhenology(context),
     treatmentWindows: listTreatmentWindows(context),
-    forecast: listForecastDays(timeline.forecastDays),
+    forecast: listForecastDays(timeline.forecastDays, context.nights),
     weatherHistory: listForecastDays(timeline.pastDays.slice(-WEATHER_HISTORY_DAY_COUNT)),
     gardenAdvice: listGardenItems(context),
   };

@@ -58,7 +58,9 @@ function createTranslateFunction(language: Language): Translator['translate'] {
   const formatNumber = memoize((value: number) => numberFormat.format(value));
   // A bulletin has hundreds of messages. Resolving a key costs more than interpolating it.
   const getTemplate = memoize((key: MessageKey) =>
-    i18n.t(key, { skipInterpolation: true }).replaceAll(SPACE_BEFORE_UNIT, NON_BREAKING_SPACE)
+    i18n
+      .t(key, { defaultValue: key, skipInterpolation: true })
+      .replaceAll(SPACE_BEFORE_UNIT, NON_BREAKING_SPACE)
   );
 
   return (key, values = {}) => {

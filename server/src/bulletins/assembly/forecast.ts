@@ -2,11 +2,15 @@ import { type ForecastDay, forecastDaySchema } from '@rugiada/contract';
 import { isNil, round } from 'es-toolkit';
 
 import { hasAllValues } from '../../models/weather/hourlySeries';
+import type { Night } from '../../models/weather/nights';
 import type { WeatherDay } from '../../models/weather/timeline';
 import { getWeatherCondition } from '../../models/weather/weatherCondition';
 
 /** A value is null unless every hour of the day has it. Days without any value are left out. */
-export function listForecastDays(days: readonly WeatherDay[]): ForecastDay[] {
+export function listForecastDays(
+  days: readonly WeatherDay[],
+  nights: readonly Night[] = []
+): ForecastDay[] {
   return days.flatMap(day => {
     const gustsKmh = day.hours.map(hour => hour.windGustKmh);
     const values = {
@@ -17,9 +21,11 @@ export function listForecastDays(days: readonly WeatherDay[]): ForecastDay[] {
       humidityPct: roundKnownValue(day.meanHumidityPct, 0),
     };
     if (Object.values(values).every(isNil)) return [];
+    const night = nights.find(({ date }) => date === day.date);
     return {
       date: day.date,
       ...values,
+      nightMinimumC: night?.isComplete ? night.minTemperatureC : null,
       weatherCondition: getWeatherCondition(day),
       source: getMajoritySource(day),
     };
