@@ -8,6 +8,8 @@ const ESM_PACKAGES = [
   'p-queue',
   'p-retry',
   'p-timeout',
+  'quickselect',
+  'rbush',
   'is-network-error',
   'fastify-type-provider-zod',
 ];

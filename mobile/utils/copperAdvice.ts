@@ -1,11 +1,14 @@
-import type { Phenology, Risk, TreatmentWindow } from '@rugiada/contract';
+import {
+  MIN_ACTION_LEVEL,
+  type Phenology,
+  type Risk,
+  type TreatmentWindow,
+} from '@rugiada/contract';
 
 import { type CopperProtection, isProtectionActive } from './copperProtection';
-import { addCalendarDays, countDaysBetween, formatIsoDate } from './dates';
-import { findBestWindow, listWindowsBeforeRain } from './treatmentWindows';
-
-/** The downy mildew score looks the same number of days ahead. */
-const INFECTION_NOTICE_DAY_COUNT = 2;
+import { hasWindowEnded } from './currentBulletin';
+import { countDaysBetween, formatIsoDate } from './dates';
+import { findBestWindow } from './treatmentWindows';
 
 /** A deposit this recent gains nothing from another treatment before the same rain. */
 const MAX_FRESH_DEPOSIT_DAY_COUNT = 1;
@@ -13,12 +16,14 @@ const MAX_FRESH_DEPOSIT_DAY_COUNT = 1;
 /** Spots from an older infection would already be visible in most weather. */
 const MAX_INCUBATION_DAY_COUNT = 14;
 
+type TreatmentKind = 'treat' | 'renew' | 'verify';
+
 /** `window` is undefined when no block is suitable. */
 export type CopperAdvice =
   | { kind: 'protected'; endDate: string }
   | { kind: 'renew_after_rain'; rainDate: string; window: TreatmentWindow | undefined }
   | {
-      kind: 'treat' | 'renew' | 'verify';
+      kind: TreatmentKind;
       rainDate: string | null;
       window: TreatmentWindow | undefined;
     }
@@ -48,13 +53,23 @@ export function isCopperSeason(phenology: Phenology[]): boolean {
   return stages.some(stage => stage !== 'dormant') && !stages.includes('ripening');
 }
 
-function findImminentInfectionDate({ nextInfectionDate }: Risk, currentTime: Date): string | null {
-  const noticeDate = addCalendarDays(formatIsoDate(currentTime), INFECTION_NOTICE_DAY_COUNT);
-  const isImminent =
-    nextInfectionDate !== null &&
-    nextInfectionDate >= formatIsoDate(currentTime) &&
-    nextInfectionDate <= noticeDate;
-  return isImminent ? nextInfectionDate : null;
+/** Copper only prevents, so the block must end before any rain that is still to come. */
+export function createTreatmentAdvice(
+  kind: TreatmentKind,
+  windows: TreatmentWindow[],
+  { eventStartsAt }: Risk,
+  currentTime: Date
+): CopperAdvice {
+  if (eventStartsAt === null || new Date(eventStartsAt) <= currentTime) {
+    return { kind, rainDate: null, window: findBestWindow(windows, currentTime) };
+  }
+  const rainStart = new Date(eventStartsAt);
+  const earlierWindows = windows.filter(window => hasWindowEnded(window, rainStart));
+  return {
+    kind,
+    rainDate: formatIsoDate(rainStart),
+    window: findBestWindow(earlierWindows, currentTime),
+  };
 }
 
 /** Returns undefined when there is nothing to say about copper. */
@@ -66,31 +81,26 @@ export function getCopperAdvice({
   currentTime,
 }: AdviceInput): CopperAdvice | undefined {
   if (!isCopperSeason(phenology)) return undefined;
-  const rainDate = findImminentInfectionDate(downyMildew, currentTime);
+  const isHighRisk = downyMildew.level >= MIN_ACTION_LEVEL;
 
   if (isProtectionActive(protection)) {
-    if (rainDate === null || rainDate < protection.endDate) {
-      return { kind: 'protected', endDate: protection.endDate };
-    }
-    if (
-      protection.washOffDate === rainDate &&
-      protection.elapsedDayCount <= MAX_FRESH_DEPOSIT_DAY_COUNT
-    ) {
-      const laterWindows = windows.filter(({ date }) => date > rainDate);
-      return {
-        kind: 'renew_after_rain',
-        rainDate,
-        window: findBestWindow(laterWindows, currentTime),
-      };
+    const { endDate, washOffDate, elapsedDayCount } = protection;
+    if (!isHighRisk || downyMildew.peakDate < endDate) return { kind: 'protected', endDate };
+    if (washOffDate !== null && elapsedDayCount <= MAX_FRESH_DEPOSIT_DAY_COUNT) {
+      const window = findBestWindow(
+        windows.filter(({ date }) => date > washOffDate),
+        currentTime
+      );
+      return { kind: 'renew_after_rain', rainDate: washOffDate, window };
     }
   }
 
   const kind = TREATMENT_KIND_BY_STATUS[protection.protectionStatus];
-  if (rainDate === null && !downyMildew.isCopperAdvised) {
+  if (!downyMildew.isCopperAdvised) {
     return kind === 'renew' && downyMildew.level === 0 ? { kind: 'wait' } : undefined;
   }
-  const candidateWindows = rainDate === null ? windows : listWindowsBeforeRain(windows, rainDate);
-  return { kind, rainDate, window: findBestWindow(candidateWindows, currentTime) };
+  // At medium the bulletin advises copper only where spots are found, so its own words apply.
+  return createTreatmentAdvice(isHighRisk ? kind : 'treat', windows, downyMildew, currentTime);
 }
 
 /** Copper does not cure, so an infection that preceded the treatment still produces spots. */

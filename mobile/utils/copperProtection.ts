@@ -1,7 +1,8 @@
 import type { Bulletin, Phenology } from '@rugiada/contract';
-import { range, round, sum } from 'es-toolkit';
+import { round, sum } from 'es-toolkit';
 
 import { addCalendarDays, countDaysBetween } from './dates';
+import { listDates } from './forecastDates';
 
 /** Cumulative rain that removes a copper deposit (Institut Français de la Vigne et du Vin). */
 export const WASH_OFF_RAIN_MM = 20;
@@ -40,18 +41,21 @@ interface ProtectionInput {
 
 type RainByDate = Map<string, number | null>;
 
-function listDates(firstDate: string, lastDate: string): string[] {
-  return range(countDaysBetween(firstDate, lastDate) + 1).map(offset =>
-    addCalendarDays(firstDate, offset)
-  );
+function listDatesBetween(firstDate: string, lastDate: string): string[] {
+  return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1);
 }
 
 function sumKnownRainMm(rainByDate: RainByDate, firstDate: string, lastDate: string): number {
-  return round(sum(listDates(firstDate, lastDate).map(date => rainByDate.get(date) ?? 0)), 1);
+  return round(
+    sum(listDatesBetween(firstDate, lastDate).map(date => rainByDate.get(date) ?? 0)),
+    1
+  );
 }
 
 function isRainKnown(rainByDate: RainByDate, firstDate: string, lastDate: string): boolean {
-  return listDates(firstDate, lastDate).every(date => typeof rainByDate.get(date) === 'number');
+  return listDatesBetween(firstDate, lastDate).every(
+    date => typeof rainByDate.get(date) === 'number'
+  );
 }
 
 function overlapsRapidGrowth(
@@ -81,7 +85,7 @@ export function calculateCopperProtection({
     ? RAPID_GROWTH_PROTECTION_DAY_COUNT
     : DEFAULT_PROTECTION_DAY_COUNT;
   const expiryDate = addCalendarDays(treatmentDate, protectionDayCount);
-  const washOffDate = listDates(treatmentDate, addCalendarDays(expiryDate, -1)).find(
+  const washOffDate = listDatesBetween(treatmentDate, addCalendarDays(expiryDate, -1)).find(
     date => sumKnownRainMm(rainByDate, treatmentDate, date) >= WASH_OFF_RAIN_MM
   );
   const endDate = washOffDate ?? expiryDate;

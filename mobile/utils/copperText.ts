@@ -11,7 +11,7 @@ interface AdviceText {
   detail: string;
 }
 
-export function formatWindowAdvice(
+function formatWindowAdvice(
   window: TreatmentWindow | undefined,
   t: TFunction,
   { formatRelativeDay }: Formatters

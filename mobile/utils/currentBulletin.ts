@@ -45,6 +45,7 @@ function advanceRisk(risk: Risk, elapsedDayCount: number, t: TFunction): Risk | 
     level,
     isInSeason: true,
     isCopperAdvised: false,
+    eventStartsAt: null,
     headline: null,
     shortAction: t('risk.outdated.shortAction'),
     action: t('risk.outdated.action'),

@@ -15,18 +15,3 @@ export function findBestWindow(
     minBy(marginalWindows, window => window.windGustKmh ?? Infinity)
   );
 }
-
-/**
- * Returns the blocks that precede the rain of `rainDate`. When none of that day's blocks is wet,
- * the rain may have fallen before dawn, so the whole day is excluded.
- */
-export function listWindowsBeforeRain(
-  windows: TreatmentWindow[],
-  rainDate: string
-): TreatmentWindow[] {
-  const firstWetWindow = windows.find(({ date, rainMm }) => date === rainDate && (rainMm ?? 0) > 0);
-  const rainStartHour = firstWetWindow?.startHour ?? 0;
-  return windows.filter(
-    ({ date, endHour }) => date < rainDate || (date === rainDate && endHour <= rainStartHour)
-  );
-}

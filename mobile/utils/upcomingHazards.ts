@@ -5,11 +5,12 @@ import {
   type HazardType,
   MIN_ACTION_LEVEL,
 } from '@rugiada/contract';
-import { orderBy, range, uniqBy, upperFirst } from 'es-toolkit';
+import { orderBy, uniqBy, upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { hasHazardEnded } from './currentBulletin';
-import { addCalendarDays, countDaysBetween, formatIsoDate } from './dates';
+import { countDaysBetween, formatIsoDate } from './dates';
+import { listDates } from './forecastDates';
 import type { Formatters } from './formatters';
 
 /** Tonight's frost carries tomorrow's date, so the current day alone would omit it. */
@@ -22,9 +23,7 @@ const FROST_NIGHT_KEYS = [
 ] as const;
 
 function listUpcomingDates(currentTime: Date): string[] {
-  return range(UPCOMING_DAY_COUNT).map(offset =>
-    addCalendarDays(formatIsoDate(currentTime), offset)
-  );
+  return listDates(formatIsoDate(currentTime), UPCOMING_DAY_COUNT);
 }
 
 /** Returns every hazard above low that has not ended. */

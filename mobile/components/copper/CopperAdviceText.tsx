@@ -9,7 +9,7 @@ import { formatCopperAdvice } from '@/utils/copperText';
 
 interface CopperAdviceTextProps {
   advice: CopperAdvice | undefined;
-  uncuredInfectionDate: string | undefined;
+  uncuredInfectionDate?: string;
 }
 
 export function CopperAdviceText({

@@ -11,11 +11,8 @@ import { Card } from '@/components/ui/Card';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import { useCopperProtection } from '@/hooks/useCopperProtection';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { Palette } from '@/theme/colors';
-import { isVineyardProtected } from '@/utils/copperAdvice';
-import { formatWindowAdvice } from '@/utils/copperText';
-import { findBestWindow } from '@/utils/treatmentWindows';
+import { createTreatmentAdvice, isVineyardProtected } from '@/utils/copperAdvice';
 
 interface ActionProps {
   bulletin: Bulletin;
@@ -43,15 +40,11 @@ function DownyMildewAction({ bulletin, risk }: ActionProps): ReactElement {
 }
 
 function DefaultAction({ bulletin, risk }: ActionProps): ReactElement {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
-  const window = findBestWindow(bulletin.treatmentWindows, useCurrentTime());
+  const advice = createTreatmentAdvice('treat', bulletin.treatmentWindows, risk, useCurrentTime());
   return (
     <>
       <AppText variant="row">{risk.action}</AppText>
-      {risk.isCopperAdvised && (
-        <AppText variant="row">{`${formatWindowAdvice(window, t, formatters)}.`}</AppText>
-      )}
+      {risk.isCopperAdvised && <CopperAdviceText advice={advice} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { LEVEL_COLORS } from '@/theme/colors';
 import { FONTS } from '@/theme/typography';
 import { addCalendarDays } from '@/utils/dates';
 
-const CHART_HEIGHT = 184;
+const CHART_HEIGHT = 188;
 const PLOT = { left: 32, top: 22, height: 136 };
 const POINT_MARGIN = 8;
 const BAND_HEIGHT = PLOT.height / MIN_SCORE_BY_LEVEL.length;
@@ -75,7 +75,7 @@ function ChartAxes({ startDate, width }: { startDate: string; width: number }): 
         <Text
           key={index}
           x={getX(index, width)}
-          y={CHART_HEIGHT - 5}
+          y={getY(0) + 21}
           textAnchor="middle"
           {...labelStyle}
         >

@@ -22,7 +22,7 @@ export function GardenMonthSummary({ items }: { items: GardenItem[] }): ReactEle
     const cropNames = uniq(matchingItems.map(item => item.cropName));
     if (cropNames.length === 0) return t('today.garden.nothing');
 
-    const names = cropNames.slice(0, MAX_NAMED_CROP_COUNT).join(', ');
+    const names = cropNames.slice(0, MAX_NAMED_CROP_COUNT).join(' · ');
     const count = cropNames.length - MAX_NAMED_CROP_COUNT;
     return count > 0 ? t('today.garden.andMore', { names, count }) : names;
   }
