@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -78,7 +78,9 @@ async function assertEachReportIsStoredOnce(load) {
 
 /** Resolves when the server has accepted the headers and all but the last bytes are sent. */
 async function startPartialUpload(serverUrl, { method, headers, body }) {
-  const options = { method, headers: { ...headers, expect: '100-continue' } };
+  // Like a reverse proxy, the agent keeps its connection open after the response.
+  const agent = new Agent({ keepAlive: true });
+  const options = { agent, method, headers: { ...headers, expect: '100-continue' } };
   const clientRequest = request(`${serverUrl}/reports`, options);
   await once(clientRequest, 'continue');
   clientRequest.write(body.subarray(0, -100));
