@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { createResizedJpeg, launchPicker, type PhotoAdapter } from '@/device/photos';
 
 const KEY_PREFIX = 'rugiada.browserPhoto.';
@@ -26,7 +24,7 @@ export const browserPhotoAdapter: PhotoAdapter = {
     const pickedUri = await launchPicker(source);
     if (pickedUri === null) return null;
     const jpeg = await fetchBlob(await createResizedJpeg(pickedUri));
-    const key = `${KEY_PREFIX}${randomUUID()}`;
+    const key = `${KEY_PREFIX}${Date.now()}`;
     localStorage.setItem(key, await readAsDataUrl(jpeg));
     return key;
   },

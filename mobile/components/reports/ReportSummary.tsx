@@ -1,7 +1,7 @@
 import type { NearbyReport } from '@rugiada/contract';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { RoundIcon } from '@/components/ui/RoundIcon';
@@ -12,6 +12,9 @@ import { formatReportTitle } from '@/utils/reportText';
 
 import { CATEGORY_PICTOGRAMS } from './categoryPictograms';
 
+/** The width of the longest word of a title. With less space the tag moves below the title. */
+const MIN_TITLE_WIDTH = 102;
+
 interface ReportSummaryProps extends PropsWithChildren {
   report: FieldReport | NearbyReport;
   timeText: string;
@@ -21,6 +24,7 @@ interface ReportSummaryProps extends PropsWithChildren {
 export function ReportSummary({ report, timeText, children }: ReportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { category, crop, severity, suspectedRiskCode } = report;
   const pictogram = suspectedRiskCode
     ? ALERT_TYPE_PICTOGRAMS[suspectedRiskCode]
@@ -32,7 +36,7 @@ export function ReportSummary({ report, timeText, children }: ReportSummaryProps
       <RoundIcon name={pictogram} tone={colors.crop[crop]} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <AppText variant="row" style={styles.title}>
+          <AppText variant="row" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {formatReportTitle(report, t)}
           </AppText>
           {children}
@@ -52,9 +56,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 8,
     rowGap: 2,
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
 import { REPORT_CATEGORIES, type ReportCategory } from '@rugiada/contract';
-import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +9,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import type { Palette } from '@/theme/colors';
 import { CONTROL_RADIUS } from '@/theme/metrics';
-import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { CATEGORY_PICTOGRAMS } from '../categoryPictograms';
 
@@ -26,7 +24,7 @@ export function CategoryGrid({ selectedCategory, onSelect }: CategoryGridProps):
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles(createStyles);
-  const flexBasis = MIN_TILE_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" style={styles.grid}>
       {REPORT_CATEGORIES.map(category => {
@@ -58,6 +56,7 @@ const createStyles = (colors: Palette) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
     tile: {
       flexGrow: 1,
+      flexShrink: 1,
       alignItems: 'center',
       gap: 2,
       minWidth: '30%',
