@@ -69,5 +69,5 @@ export function TreatmentSheet({ onClose }: { onClose: () => void }): ReactEleme
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  day: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 6 },
+  day: { flexGrow: 1, minWidth: '31%', paddingHorizontal: 6 },
 });
