@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,9 +20,8 @@ export function CopperAdviceText({
   const text = advice && formatCopperAdvice(advice, t, formatters);
   return (
     <>
-      {text && (
-        <AppText variant="row">{`${compact([text.title, text.detail]).join('. ')}.`}</AppText>
-      )}
+      {text?.title && <AppText variant="row">{`${text.title}.`}</AppText>}
+      {text && <AppText variant={text.title ? 'body' : 'row'}>{`${text.detail}.`}</AppText>}
       {uncuredInfectionDate && (
         <AppText>
           {t('copper.uncuredInfection', {
