@@ -4,7 +4,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { getDayOfYear } from 'date-fns/getDayOfYear';
 import { countBy, groupBy, range } from 'es-toolkit';
 
-import { addCalendarDays, formatIsoDate } from '@/utils/dates';
+import { formatIsoDate } from '@/utils/dates';
 
 import { replayNotifications } from '../support/mobile/alertReplay';
 import { getReferenceDataPath } from '../support/referenceData';
@@ -46,18 +46,11 @@ function listFrostNights(bulletins) {
     .filter(night => night?.level >= 2);
 }
 
-/** `noticeHours` is from the night's own notification to the start of the frost. */
-function getNightAnnouncement({ date, startsAt }, notifications) {
-  const [previousNotification, ownNotification] = [addCalendarDays(date, -1), date].map(nightDate =>
-    notifications.find(
-      notification => notification.type.endsWith('frost') && notification.date === nightDate
-    )
+function calculateNoticeHours(night, notifications) {
+  const notification = notifications.find(
+    ({ type, date }) => type.endsWith('frost') && date === night.date
   );
-  return {
-    date,
-    noticeHours: ownNotification ? differenceInHours(startsAt, ownNotification.time) : -Infinity,
-    isInPreviousNotification: previousNotification?.body.includes('the following night') ?? false,
-  };
+  return notification ? differenceInHours(night.startsAt, notification.time) : -Infinity;
 }
 
 function formatMonthlyCounts(notifications) {
@@ -93,9 +86,10 @@ describe.each([
 
     beforeAll(async () => {
       notifications = await replayNotifications(bulletins, ZAGAROLO, isCheckTime);
-      frostNights = listFrostNights(bulletins).map(night =>
-        getNightAnnouncement(night, notifications)
-      );
+      frostNights = listFrostNights(bulletins).map(night => ({
+        date: night.date,
+        noticeHours: calculateNoticeHours(night, notifications),
+      }));
       const noticeHours = frostNights.map(night => night.noticeHours).join(' ');
       process.stdout.write(
         `\nZagarolo 2024 ${weatherName}, checked ${scheduleName}\n${formatMonthlyCounts(notifications)}\n` +
@@ -110,9 +104,7 @@ describe.each([
     });
 
     it('announces every frost night before it starts', () => {
-      const unannouncedNights = frostNights.filter(
-        night => night.noticeHours <= 0 && !night.isInPreviousNotification
-      );
+      const unannouncedNights = frostNights.filter(night => night.noticeHours <= 0);
 
       expect(frostNights).not.toEqual([]);
       expect(unannouncedNights).toEqual([]);

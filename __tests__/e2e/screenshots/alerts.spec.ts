@@ -3,20 +3,26 @@ import { expect, test, THREE_CROP_PROFILE } from '../support/fixtures';
 const NOTIFIED_PROFILE = { ...THREE_CROP_PROFILE, deviceToken: 'token-1' };
 const DENIED_PERMISSION = { browserNotificationPermission: 'denied' };
 
+const HAIL_BODIES = {
+  en: 'Put up the nets before Monday’s storms.',
+  it: 'Stendi le reti prima dei temporali di lunedì.',
+};
+
 function createReadEntry(t, locale) {
+  const language = locale.slice(0, 2);
   return {
     alert: {
-      type: 'frost',
+      type: 'hail',
       level: 2,
       date: '2027-05-03',
       crop: null,
       variety: null,
-      title: t('terms.alertType.frost'),
-      body: t('alerts.frost.nextNight'),
+      title: t('terms.alertType.hail'),
+      body: HAIL_BODIES[language],
     },
     cellId: '4125_1460',
     time: '2027-05-02T13:00:00.000Z',
-    language: locale.slice(0, 2),
+    language,
     isRead: true,
   };
 }

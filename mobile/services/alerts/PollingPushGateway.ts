@@ -1,3 +1,6 @@
+import type { Position } from '@rugiada/contract';
+
+import { findCachedBulletin } from '../bulletin.service';
 import type { MessageHandler, PushGateway, PushGatewayDependencies } from './alertAdapters';
 import { type AlertRecord, createAlertRecord, isDuplicateRecord } from './alertRecord';
 import { isFrostType } from './alertTypes';
@@ -33,14 +36,24 @@ export class PollingPushGateway implements PushGateway {
     const language = localization.getLanguage();
     if (!farm) return;
 
+    const { alerts, issuedAt } = await bulletins.fetchAlerts(farm);
+    if (alerts.length > 0) await this.updateBulletin(farm, issuedAt);
+
     // The server lists the most urgent alert first.
-    for (const alert of (await bulletins.fetchAlerts(farm)).alerts) {
+    for (const alert of alerts) {
       const isObsolete = profile.getValue() !== farm || localization.getLanguage() !== language;
       if (isObsolete) return;
       if (this.isPending(createAlertRecord(alert, farm, getCurrentTime()))) {
         await this.handler?.(alert);
       }
     }
+  }
+
+  /** Delivery reads the coming frost nights from the cache, but proceeds if this request fails. */
+  private async updateBulletin(position: Position, issuedAt: string): Promise<void> {
+    const { bulletins } = this.dependencies;
+    if (findCachedBulletin(bulletins.cache.getValue(), position)?.issuedAt === issuedAt) return;
+    await bulletins.fetchBulletin(position).catch(console.warn);
   }
 
   private isPending(record: AlertRecord): boolean {
