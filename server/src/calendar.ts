@@ -64,6 +64,15 @@ export function getMonth(date: LocalDate): number {
   return Number(date.slice(5, 7));
 }
 
+/** Reads a table of twelve values. January is `month` 1. */
+export function getMonthlyValue<Value>(monthlyValues: readonly Value[], month: number): Value {
+  const value = monthlyValues[month - 1];
+  if (value === undefined) {
+    throw new RangeError(`month must be an integer between 1 and 12, received ${month}`);
+  }
+  return value;
+}
+
 /** 1 January is 1. */
 export function getDayOfYear(date: LocalDate): number {
   return (Date.parse(date) - Date.UTC(getYear(date), 0)) / millisecondsInDay + 1;

@@ -85,12 +85,44 @@ describe('downy mildew', () => {
     );
   });
 
-  it('is medium during an incubation and gives the date of the spots', () => {
-    // 7.6% a day reaches 100% on the 14th day.
-    const risk = getRisk('2026-05-11', createRain('2026-05-04T12:00', 5, 2));
+  it('advises protecting before the main rain when only a light shower has fallen', () => {
+    const risk = getRisk(
+      '2026-05-11',
+      createRain('2026-05-11T02:00', 1, 0.5),
+      createRain('2026-05-11T20:00', 4, 3)
+    );
 
-    expect(risk.score).toBe(25);
-    expect(risk.explanation).toContain('Monday 18 May');
+    expect(risk).toMatchObject({
+      eventStartsAt: '2026-05-11T18:00:00.000Z',
+      headline: 'Protect the vineyard before Monday’s rain',
+    });
+  });
+
+  it('dates a steady drizzle from its first hour', () => {
+    expect(getRisk('2026-05-11', createRain('2026-05-11T12:00', 24, 0.42)).eventStartsAt).toBe(
+      '2026-05-11T10:00:00.000Z'
+    );
+  });
+
+  it.each([
+    ['2026-02-13', '2026-02-15', 'Shoots still short: wait'],
+    ['2026-02-21', '2026-02-23', 'Nothing to do'],
+  ])(
+    'on %s gives the advice for the shoots of the peak day, %s',
+    (date, peakDate, expectedAction) => {
+      expect(getRisk(date, createDew(`${peakDate}T00:00`, 8)).shortAction).toBe(expectedAction);
+    }
+  );
+
+  it('is medium during an incubation', () => {
+    expect(getRisk('2026-05-11', createRain('2026-05-04T12:00', 5, 2)).score).toBe(25);
+  });
+
+  it('gives the date on which the spots appear', () => {
+    // 7.6% a day reaches 100% on the 14th day.
+    expect(getRisk('2026-05-11', createRain('2026-05-04T12:00', 5, 2)).explanation).toContain(
+      'Monday 18 May'
+    );
   });
 
   it('says that spots can spread on a secondary infection day', () => {

@@ -80,7 +80,7 @@ describe.each([
   });
 });
 
-describe('the turn of the year', () => {
+describe('the year boundary', () => {
   it.each(listDates('2026-12-20', '2027-01-05'))(
     'gives a complete bulletin with the same budbreak on %s',
     date => {

@@ -22,6 +22,30 @@ describe('garden frost', () => {
     );
   });
 
+  it('advises a cover on low ground when the minimum is slightly above 2 °C', () => {
+    expect(getRisk('2026-11-20', createColdNight('2026-11-21', 2.5))).toMatchObject({
+      level: 0,
+      shortAction: 'Cover only on low ground',
+    });
+  });
+
+  // 15 April 2026 is a Wednesday.
+  it.each([
+    ['00:30', 'Cover up on Tuesday night'],
+    ['05:30', 'Cover up on Wednesday night'],
+  ])(
+    'at %s names the first of two frost nights that can still be covered',
+    (time, expectedAction) => {
+      const risk = getRisk(
+        `2026-04-15T${time}`,
+        createColdNight('2026-04-15', -2),
+        createColdNight('2026-04-16', 1)
+      );
+
+      expect(risk.shortAction).toBe(expectedAction);
+    }
+  );
+
   it('ignores the past night in the afternoon', () => {
     expect(getRisk('2026-04-15T15:00', createColdNight('2026-04-15', -2)).score).toBe(0);
   });
@@ -61,7 +85,7 @@ describe('garden calendar', () => {
     expect(uniq(gardenAdvice.map(item => item.month))).toHaveLength(12);
   });
 
-  it('is safe at once when the next 7 nights are mild', () => {
+  it('is safe on the bulletin’s date when the next 7 nights are mild', () => {
     expect(getSafeDate('lettuce', '2026-04-02')).toBe('2026-04-02');
   });
 
@@ -80,7 +104,9 @@ describe('garden calendar', () => {
   it.each([
     ['2026-04-02', null],
     ['2026-04-22', '2026-04-26'],
-  ])('on %s holds tender crops until the last frost date', (date, expectedDate) => {
+    ['2026-04-25T15:00', '2026-04-26'],
+    ['2026-04-26T15:00', '2026-04-26'],
+  ])('on %s defers tender crops until the last frost date', (date, expectedDate) => {
     expect(getSafeDate('sweet_corn', date)).toBe(expectedDate);
   });
 

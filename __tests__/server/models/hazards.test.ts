@@ -135,7 +135,7 @@ describe.each([
     }
   );
 
-  it('has no entry for a quiet day that lacks 6 hours', () => {
+  it('has no entry for a day below the thresholds that lacks 6 hours', () => {
     const overrides = [{ start: '2026-05-11T12:00', hourCount: 6, [variable]: null }];
 
     expect(getHazard(type, '2026-05-11', { overrides })).toBeUndefined();

@@ -7,10 +7,9 @@ import {
 } from '../../support/modelFixtures';
 
 describe('olive fly', () => {
-  const getScore = (temperatureC, cultivar) => {
+  const getRisk = (temperatureC, cultivar) => {
     const overrides = [{ start: '2026-08-08T00:00', hourCount: 7 * 24, temperatureC }];
-    return findRisk(createScenarioBulletin('2026-08-14', { overrides }), 'olive_fly', cultivar)
-      ?.score;
+    return findRisk(createScenarioBulletin('2026-08-14', { overrides }), 'olive_fly', cultivar);
   };
 
   // 100 × (0.45 + 0.2 × (29 × 6.01 + 7 × 15.01) / 379) = 59.7
@@ -19,11 +18,21 @@ describe('olive fly', () => {
     ['ortice', 66],
     ['racioppella', 51],
   ])('applies the factor of %s once', (cultivar, expectedScore) => {
-    expect(getScore(24, cultivar)).toBe(expectedScore);
+    expect(getRisk(24, cultivar).score).toBe(expectedScore);
   });
 
   it.each([12, 31])('scores 0 after a week at %d °C', temperatureC => {
-    expect(getScore(temperatureC, 'ravece')).toBe(0);
+    expect(getRisk(temperatureC, 'ravece').score).toBe(0);
+  });
+
+  it.each([
+    [13, 'lays few eggs or none'],
+    [15.5, 'still lays in the mild hours'],
+    [24, 'the fly is active and laying'],
+    [29.2, 'slows the fly but does not stop it'],
+    [31, 'Heat holds the fly back'],
+  ])('explains a week at %d °C with "%s"', (temperatureC, expectedText) => {
+    expect(getRisk(temperatureC, 'ravece').explanation).toContain(expectedText);
   });
 
   it('is out of season before fruit set', () => {
@@ -112,6 +121,31 @@ describe('olive knot', () => {
 
   it('is medium with 10 mm of rain in the pruning season', () => {
     expect(getScore('2026-04-15')).toBe(41);
+  });
+
+  it('shows the rain factor as not met when 2 mm leave the level low', () => {
+    const bulletin = createScenarioBulletin('2026-04-15', {
+      overrides: [createRain('2026-04-15T12:00', 1, 2)],
+    });
+
+    expect(findRisk(bulletin, 'olive_knot')).toMatchObject({
+      level: 0,
+      factors: [
+        { value: 2, met: false },
+        { value: 45, met: true },
+      ],
+    });
+  });
+
+  it('advises no cuts during flowering, like the seasonal task', () => {
+    const bulletin = createScenarioBulletin('2026-03-20', {
+      overrides: [createRain('2026-03-20T12:00', 5, 2)],
+    });
+
+    expect(findRisk(bulletin, 'olive_knot')).toMatchObject({
+      level: 1,
+      shortAction: 'Avoid cuts and wounds',
+    });
   });
 
   it('halves the wounds of a hard frost in 7 days', () => {

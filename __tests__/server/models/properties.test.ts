@@ -11,9 +11,9 @@ import {
 
 const SCENARIO_COUNT = 40;
 
-const createTenths = (min, max) =>
+const createDecimalArbitrary = (min, max) =>
   fc.integer({ min: min * 10, max: max * 10 }).map(value => value / 10);
-const period = {
+const periodArbitraries = {
   dayOffset: fc.integer({ min: -20, max: 6 }),
   hourCount: fc.integer({ min: 1, max: 96 }),
 };
@@ -25,22 +25,25 @@ const scenarioArbitrary = fc.noBias(
     language: fc.constantFrom('it', 'en'),
     // Two cells of the district, one in the Arctic and one in the southern hemisphere.
     cellId: fc.constantFrom('4110_1475', '4070_1510', '7820_1560', '-3395_1840'),
-    temperatureC: createTenths(8, 22),
+    temperatureC: createDecimalArbitrary(8, 22),
     episodes: fc.array(
       fc.record({
-        ...period,
-        temperatureC: createTenths(-10, 40),
-        relativeHumidityPct: fc.oneof(createTenths(10, 100), createTenths(85, 100)),
-        precipitationMm: fc.oneof(fc.constant(0), createTenths(0, 3)),
-        windGustKmh: createTenths(0, 100),
-        capeJPerKg: createTenths(0, 3000),
-        dustUgPerM3: createTenths(0, 300),
+        ...periodArbitraries,
+        temperatureC: createDecimalArbitrary(-10, 40),
+        relativeHumidityPct: fc.oneof(
+          createDecimalArbitrary(10, 100),
+          createDecimalArbitrary(85, 100)
+        ),
+        precipitationMm: fc.oneof(fc.constant(0), createDecimalArbitrary(0, 3)),
+        windGustKmh: createDecimalArbitrary(0, 100),
+        capeJPerKg: createDecimalArbitrary(0, 3000),
+        dustUgPerM3: createDecimalArbitrary(0, 300),
       }),
       { minLength: 6, maxLength: 12 }
     ),
     gaps: fc.array(
       fc.record({
-        ...period,
+        ...periodArbitraries,
         variable: fc.constantFrom(
           'temperatureC',
           'relativeHumidityPct',
@@ -63,7 +66,7 @@ const scenarios = fc
       start: `${addCalendarDays(date, dayOffset)}T12:00`,
       hourCount,
     });
-    const createBulletinWith = periods =>
+    const createBulletinFromPeriods = periods =>
       createScenarioBulletin(`${date}T${time}`, {
         language,
         cellId,
@@ -72,8 +75,8 @@ const scenarios = fc
       });
     const nullPeriods = gaps.map(({ variable, ...gap }) => ({ ...gap, [variable]: null }));
     return {
-      completeBulletin: createBulletinWith(episodes),
-      incompleteBulletin: createBulletinWith([...episodes, ...nullPeriods]),
+      completeBulletin: createBulletinFromPeriods(episodes),
+      incompleteBulletin: createBulletinFromPeriods([...episodes, ...nullPeriods]),
       hasTemperatureGap: gaps.some(gap => gap.variable === 'temperatureC'),
     };
   });
@@ -96,13 +99,14 @@ describe('bulletins of random weather with gaps', () => {
     ).toBeNull();
   });
 
-  it('band each score and start its trend with it', () => {
+  it('have the level of the band of each score', () => {
     expect(
-      risks.filter(
-        ({ score, level, trend }) =>
-          level !== Math.min(3, Math.floor(score / 25)) || trend[0] !== score
-      )
+      risks.filter(({ score, level }) => level !== Math.min(3, Math.floor(score / 25)))
     ).toEqual([]);
+  });
+
+  it('start each trend with the score', () => {
+    expect(risks.filter(({ score, trend }) => trend[0] !== score)).toEqual([]);
   });
 
   it('have a headline exactly from level 2', () => {
@@ -150,20 +154,20 @@ describe('bulletins of random weather with gaps', () => {
 });
 
 describe('removing data', () => {
-  it('never turns a hazard into a low one', () => {
-    const hiddenHazards = scenarios.flatMap(({ completeBulletin, incompleteBulletin }) =>
+  it('never lowers a hazard to level 0', () => {
+    const understatedHazards = scenarios.flatMap(({ completeBulletin, incompleteBulletin }) =>
       incompleteBulletin.hazards.filter(
         ({ type, date, level }) => level === 0 && findHazard(completeBulletin, type, date).level > 0
       )
     );
 
-    expect(hiddenHazards).toEqual([]);
+    expect(understatedHazards).toEqual([]);
   });
 
   // Normals fill a temperature gap in the degree-day sums, which can move a stage.
   // Olive knot is excluded because it counts hail only where the data shows it.
-  it('other than temperature never turns a risk into a low one', () => {
-    const hiddenRisks = scenarios
+  it('other than temperature never lowers a risk to level 0', () => {
+    const understatedRisks = scenarios
       .filter(scenario => !scenario.hasTemperatureGap)
       .flatMap(({ completeBulletin, incompleteBulletin }) =>
         incompleteBulletin.risks.filter(
@@ -172,7 +176,7 @@ describe('removing data', () => {
         )
       );
 
-    expect(hiddenRisks.filter(risk => risk.code !== 'olive_knot')).toEqual([]);
+    expect(understatedRisks.filter(risk => risk.code !== 'olive_knot')).toEqual([]);
   });
 
   it('never improves a copper window', () => {

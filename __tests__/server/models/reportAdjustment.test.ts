@@ -72,14 +72,17 @@ describe('calculateReportAdjustments', () => {
 });
 
 describe('reports in a bulletin', () => {
-  it('raise the score and fade along the trend', () => {
-    const risk = findRisk(
-      createScenarioBulletin('2026-06-01', { reports: [createReport()] }),
-      'downy_mildew'
-    );
+  const getReportedRisk = () =>
+    findRisk(createScenarioBulletin('2026-06-01', { reports: [createReport()] }), 'downy_mildew');
 
-    expect(risk.reportAdjustment).toEqual({ reportCount: 1, scoreIncrease: 6 });
-    expect([risk.trend[0], risk.trend[7], risk.trend[13]]).toEqual([6, 3, 0]);
+  it('are listed with their count and score increase', () => {
+    expect(getReportedRisk().reportAdjustment).toEqual({ reportCount: 1, scoreIncrease: 6 });
+  });
+
+  it('decay to 0 along the trend', () => {
+    const { trend } = getReportedRisk();
+
+    expect([trend[0], trend[7], trend[13]]).toEqual([6, 3, 0]);
   });
 
   it('are added before the cultivar factor', () => {
@@ -90,7 +93,7 @@ describe('reports in a bulletin', () => {
     ).toBe(17);
   });
 
-  it('do not lift downy mildew above 49 unless its rule is met', () => {
+  it('do not raise downy mildew above 49 unless its rule is met', () => {
     const overrides = [createRain('2026-05-25T12:00', 5, 2), createDew('2026-06-01T00:00', 20)];
 
     expect(

@@ -23,7 +23,7 @@ describe('calculateGublerThomasIndex', () => {
       [...onset, { ...favourable, hasLethalHeat: true }],
       70,
     ],
-    ['stops at 100', [...onset, ...onset], 100],
+    ['is clamped to 100', [...onset, ...onset], 100],
   ])('%s', (_, dailyConditions, expectedIndex) => {
     expect(calculateGublerThomasIndex(dailyConditions)).toBe(expectedIndex);
   });
@@ -83,6 +83,19 @@ describe('botrytis', () => {
 
     expect(risk.factors[0].value).toBe(expectedHourCount);
   });
+
+  it.each([
+    ['2026-06-01', 10, 20, 'almost long enough for an infection'],
+    ['2026-06-01', 24, 8, 'makes up for the low temperature'],
+    ['2026-10-05', 11, 20, 'the bunches are less susceptible'],
+  ])(
+    'on %s explains %d wet hours at %d °C with "%s"',
+    (date, wetHourCount, temperatureC, expectedText) => {
+      const risk = getRisk(date, createDew(`${date}T06:00`, wetHourCount, temperatureC));
+
+      expect(risk.explanation).toContain(expectedText);
+    }
+  );
 
   it('advises an early harvest during ripening', () => {
     expect(getRisk('2026-11-18', createDew('2026-11-18T00:00', 20, 20))).toMatchObject({

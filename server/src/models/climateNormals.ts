@@ -1,3 +1,5 @@
+import { getMonthlyValue } from '../calendar';
+
 interface ClimateNormal {
   minC: number;
   maxC: number;
@@ -20,15 +22,6 @@ const MONTHLY_NORMALS: readonly ClimateNormal[] = [
   { minC: 6.6, maxC: 15.8, degreeDaysBase10: 1.99 },
   { minC: 3.1, maxC: 11.4, degreeDaysBase10: 0.35 },
 ];
-
-/** Reads a table of twelve values. January is `month` 1. */
-export function getMonthlyValue<Value>(monthlyValues: readonly Value[], month: number): Value {
-  const value = monthlyValues[month - 1];
-  if (value === undefined) {
-    throw new RangeError(`month must be an integer between 1 and 12, received ${month}`);
-  }
-  return value;
-}
 
 export function getClimateNormal(month: number): ClimateNormal {
   return getMonthlyValue(MONTHLY_NORMALS, month);

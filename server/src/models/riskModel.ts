@@ -28,6 +28,8 @@ export interface RiskAssessment {
   isOutOfSeason?: boolean;
   /** True when the assessed period is over and no longer counts. */
   hasEnded?: boolean;
+  /** True when the period still counts but is too far advanced for any protection. */
+  isTooLateToProtect?: boolean;
   /** One for each sentence of the explanation. */
   reasons: RiskReason[];
   factors: RiskFactor[];

@@ -26,7 +26,7 @@ export interface DailyRisk {
   level: Level;
   /** The day of the look-ahead that sets `score`. */
   peak: ScoredDay;
-  /** The first day of the look-ahead that needs the same action as `peak`. */
+  /** The first day of the look-ahead that needs the same action as `peak` and leaves time for it. */
   onset: ScoredDay;
   /** The part of `score` that is due to field reports. */
   scoreIncrease: number;
@@ -34,7 +34,7 @@ export interface DailyRisk {
   isLowerBound: boolean;
 }
 
-/** Leaves a pest's score open upwards on a day that lacks temperature, humidity or rain. */
+/** Sets `upperBoundScore` to the maximum on a day that lacks temperature, humidity or rain. */
 export function requireCompleteDays(model: RiskModel): RiskModel {
   return {
     ...model,
@@ -71,7 +71,10 @@ function calculateDailyRisk(days: AssessedDay[], adjustment: ScoreAdjustment): D
   const level = getRiskLevel(peak.score);
   const isLowerBound = days.some(day => getUpperBoundLevel(day.assessment, adjustment) > level);
   const onsetLevel = Math.min(level, MIN_ACTION_LEVEL);
-  const onset = scoredDays.find(day => getRiskLevel(day.score) >= onsetLevel) ?? peak;
+  const onset =
+    scoredDays.find(
+      ({ score, assessment }) => getRiskLevel(score) >= onsetLevel && !assessment.isTooLateToProtect
+    ) ?? peak;
   const daysWithoutReports =
     adjustment.reportIncrease > 0
       ? scoreDays(days, { ...adjustment, reportIncrease: 0 })

@@ -10,6 +10,7 @@ export interface AdviceSituation {
   isOutOfSeason: boolean;
   /** True when it is too late to protect before the infecting rain. */
   hasEventStarted: boolean;
+  /** Those of the onset day and of the peak day. */
   reasons: RiskReason[];
 }
 
@@ -35,7 +36,8 @@ function isNearHarvest(phase: Phase | undefined): boolean {
 }
 
 const LOW_LEVEL_RULES: AdviceRules<RoutineAdviceId> = {
-  downy_mildew: ({ phase }) => (phase === 'budbreak' ? 'downyShortShoots' : 'downyLow'),
+  downy_mildew: ({ reasons }) =>
+    reasons.includes('downyRuleNotMet') ? 'downyLow' : 'downyShortShoots',
   powdery_mildew: ({ reasons }) =>
     reasons.includes('powderyCriticalStage') ? 'powderyMonitor' : 'powderyLow',
   botrytis: () => 'botrytisLow',
@@ -43,7 +45,8 @@ const LOW_LEVEL_RULES: AdviceRules<RoutineAdviceId> = {
   olive_fly: ({ phase }) => (phase === 'fruit_set' ? 'flyTraps' : 'flyLow'),
   peacock_spot: () => 'peacockLow',
   olive_knot: () => 'knotLow',
-  garden_frost: () => 'gardenLow',
+  garden_frost: ({ reasons }) =>
+    reasons.includes('gardenLowGround') ? 'gardenLowGround' : 'gardenLow',
 };
 
 const MEDIUM_LEVEL_RULES: AdviceRules<RoutineAdviceId> = {
@@ -62,7 +65,10 @@ const MEDIUM_LEVEL_RULES: AdviceRules<RoutineAdviceId> = {
     return phase === 'ripening' ? 'flyHarvest' : 'flyMonitor';
   },
   peacock_spot: () => 'peacockMonitor',
-  olive_knot: ({ phase }) => (isNearHarvest(phase) ? 'knotHarvest' : 'knotPruning'),
+  olive_knot: ({ phase }) => {
+    if (isNearHarvest(phase)) return 'knotHarvest';
+    return phase === 'flowering' ? 'knotFlowering' : 'knotPruning';
+  },
   garden_frost: ({ reasons }) =>
     reasons.includes('gardenTenderCrops') ? 'gardenPrepare' : 'gardenWinter',
 };

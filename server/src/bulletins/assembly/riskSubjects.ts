@@ -26,7 +26,7 @@ export interface RiskSubject extends Pick<Risk, 'code' | 'crop' | 'variety'> {
 }
 
 export function listRiskSubjects(context: AssemblyContext): RiskSubject[] {
-  const model = createGardenFrostModel(context.upcomingNights);
+  const model = createGardenFrostModel(context.upcomingNights, context.currentTimeMs);
   return [
     ...listVineSubjects(context),
     ...listOliveSubjects(context),

@@ -2,9 +2,8 @@ import type { Crop, SeasonalAdvice, Variety } from '@rugiada/contract';
 import { uniq } from 'es-toolkit';
 
 import type { AssemblyContext, VarietySeasons } from './context';
-import { getMonth } from '../../calendar';
+import { getMonth, getMonthlyValue } from '../../calendar';
 import type { Messages } from '../../locales/messageKeys';
-import { getMonthlyValue } from '../../models/climateNormals';
 import { getPhase, type Phase } from '../../models/season';
 
 type TaskId = keyof Messages['seasonal'];

@@ -16,7 +16,7 @@ export const cultivars = {
     olive_fly: { title: '{{cultivar}}: the fly is active', body: 'The olives are open to attack.' },
     peacock_spot: {
       title: '{{cultivar}}: watch for peacock spot',
-      body: 'Rain keeps the leaves wet for long.',
+      body: 'Rain keeps the leaves wet for many hours.',
     },
     olive_knot: {
       title: '{{cultivar}}: watch for olive knot',

@@ -48,7 +48,9 @@ export const reasons = {
   botrytisDry: 'The canopy stays dry, and grey mould needs many hours of wetness.',
   botrytisInfection:
     'Wetness reaches {{wetHours}} hours at {{wetTemperature}} °C on {{day}}, enough for grey mould to infect.',
-  botrytisResistantStage: 'At this stage, though, the bunches are not very susceptible.',
+  botrytisNearInfection: 'On {{day}} the leaves stay wet almost long enough for an infection.',
+  botrytisCold: 'Such long wetness makes up for the low temperature.',
+  botrytisResistantStage: 'At this stage, though, the bunches are less susceptible.',
   mothBeforeFlights: 'It has not yet been warm enough for the first flight.',
   mothFirstFlight:
     'The warmth so far points to the first flight, which lays on the flower clusters.',
@@ -63,13 +65,17 @@ export const reasons = {
   flyReceptiveFruit: 'The olives are open to attack.',
   flyFavourable:
     'The olives are open to attack, and at a mean of {{meanTemperature3Days}} °C the fly is active and laying.',
+  flySlowedByHeat:
+    'The week’s highs average {{maxTemperature7Days}} °C, which slows the fly but does not stop it.',
+  flySlowedByCold:
+    'A mean of {{meanTemperature3Days}} °C slows the fly down, but it still lays in the mild hours.',
   flyHeat: 'Heat holds the fly back: the week’s highs average {{maxTemperature7Days}} °C.',
   flyCold: 'A mean of {{meanTemperature3Days}} °C is too cool, so the fly lays few eggs or none.',
   peacockNoRain: 'No rain that would splash spores onto the leaves is forecast.',
   peacockInfection:
     'After rain, wetness reaches {{wetHoursAfterRain}} hours at {{wetTemperature}} °C on {{day}}, enough for the fungus to infect.',
   peacockTemperature:
-    'The leaves stay wet for long on {{day}}, but the fungus does not infect at {{wetTemperature}} °C.',
+    'The leaves stay wet for many hours on {{day}}, but the fungus does not infect at {{wetTemperature}} °C.',
   peacockSummer: 'In high summer, though, the disease is almost inactive.',
   peacockWinter: 'In winter, though, the disease advances slowly.',
   knotFewWounds: 'At this time of year the trees have few wounds for the bacteria to enter.',
@@ -77,12 +83,16 @@ export const reasons = {
   knotLeafScars: 'Old leaves are falling, and the bacteria enter through the scars.',
   knotHarvestWounds: 'Picking wounds the twigs, and the bacteria enter there.',
   knotFrostWounds: 'This spell of frost can split the bark, and the bacteria enter there.',
-  knotHailWounds: 'Any hail in these days wounds the branches, and the bacteria enter there.',
+  knotHailWounds: 'Hail around these dates can wound the branches, and the bacteria enter there.',
   knotRain: 'Rain over {{previousDay}} and {{day}} ({{rain48Hours}} mm) spreads them.',
+  knotLightRain:
+    'Light rain over {{previousDay}} and {{day}} ({{rain48Hours}} mm) does not carry them far.',
   knotDry: 'With little or no rain they hardly spread.',
   gardenMinimum:
     'The minimum from {{previousDay}} night to {{day}} morning is {{minTemperature}} °C.',
-  gardenNoFrost: 'The next few nights stay above the damage threshold.',
+  gardenNoFrost: 'The next two nights stay above the damage threshold.',
+  gardenLowGround:
+    'That is above the damage threshold, but hollows can get ground frost under a clear sky.',
   gardenTenderCrops: 'At 2 °C or below, ground frost can form and ruin tender plants.',
-  gardenHardyCrops: 'Salads suffer from ground frost; winter vegetables stand about -4 °C.',
+  gardenHardyCrops: 'Salads suffer from ground frost; winter vegetables withstand about -4 °C.',
 };

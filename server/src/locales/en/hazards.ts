@@ -35,7 +35,8 @@ export const hazards = {
   },
   drought: {
     note0: 'Soil water reserve: {{reservePct}}%. Enough for vines and olive trees.',
-    note1: 'Soil water reserve: {{reservePct}}%. Vegetables and young plants need water.',
+    note1:
+      'Soil water reserve: {{reservePct}}%. Unless it rains, vegetables and young plants need water.',
     note2:
       'Soil water reserve: {{reservePct}}%, after three months of little rain. Mature plants suffer too.',
     note3:

@@ -22,7 +22,7 @@ export const routineAdvice = {
   downyLate: {
     shortAction: 'Check the youngest leaves',
     action:
-      'Existing spots can spread to young leaves. Trim the affected side shoots: harvest is near, so avoid spraying.',
+      'Existing spots can spread to young leaves. Trim the affected side shoots: spraying normally ends once the berries change colour.',
   },
   powderyLow: {
     shortAction: 'Nothing to do',
@@ -104,6 +104,11 @@ export const routineAdvice = {
     action:
       'Do not prune while the trees are wet. Leave those with galls until last and disinfect the tools.',
   },
+  knotFlowering: {
+    shortAction: 'Avoid cuts and wounds',
+    action:
+      'Make no cuts while the trees are in flower. Mark the branches with galls and remove them in dry summer weather.',
+  },
   knotHarvest: {
     shortAction: 'Do not pick from wet trees',
     action:
@@ -111,7 +116,12 @@ export const routineAdvice = {
   },
   gardenLow: {
     shortAction: 'No cover needed',
-    action: 'The garden needs no cover for the next few nights.',
+    action: 'The garden needs no cover for the next two nights.',
+  },
+  gardenLowGround: {
+    shortAction: 'Cover only on low ground',
+    action:
+      'If the garden lies in a hollow or on a valley floor, cover the most tender plants on clear evenings.',
   },
   gardenPrepare: {
     shortAction: 'Keep the covers ready',

@@ -55,7 +55,7 @@ export const urgentAdvice = {
   },
   flySample: {
     headline: 'Check 100 olives for fruit fly',
-    shortAction: 'Check 100 olives every week',
+    shortAction: 'Check 100 olives for larvae',
     action:
       'Cut open 10 olives from each of 10 trees. Treat only if at least 4–5 in 100 have eggs or live larvae, and observe the pre-harvest interval.',
   },

@@ -31,9 +31,9 @@ export const reasons = {
   downyPrimary:
     '{{day}} scatta la regola dei tre dieci: {{rain24Hours}} mm di pioggia in 24 ore con {{meanTemperature}} °C.',
   downySecondary:
-    '{{day}} le foglie restano bagnate abbastanza perché le macchie già presenti ne infettino altre.',
+    '{{day}} le foglie restano bagnate abbastanza perché dalle macchie già presenti partano nuove infezioni.',
   downyIncubation: 'È in incubazione l’infezione portata da una pioggia recente.',
-  downySymptomDate: 'Le macchie sono attese verso {{symptomDate}}.',
+  downySymptomDate: 'Le macchie sono attese intorno a {{symptomDate}}.',
   downySymptomsDelayed: 'È presto per dire quando compariranno le macchie.',
   powderyLowPressure:
     'Le ultime giornate sono poco adatte all’oidio, che vuole 6 ore di fila tra 21 e 30 °C.',
@@ -50,7 +50,9 @@ export const reasons = {
   botrytisDry: 'La vegetazione resta asciutta, e la muffa ha bisogno di molte ore di bagnato.',
   botrytisInfection:
     '{{day}} si arriva a {{wetHours}} ore di bagnato con {{wetTemperature}} °C: bastano alla muffa per infettare.',
-  botrytisResistantStage: 'In questa fase, però, i grappoli sono poco sensibili.',
+  botrytisNearInfection: '{{day}} le foglie restano bagnate quasi quanto basta per un’infezione.',
+  botrytisCold: 'Una bagnatura così lunga compensa la temperatura bassa.',
+  botrytisResistantStage: 'In questa fase, però, i grappoli sono meno sensibili.',
   mothBeforeFlights: 'Non ha ancora fatto abbastanza caldo per il primo volo.',
   mothFirstFlight: 'Il caldo accumulato indica il primo volo, che depone sui grappolini.',
   mothBetweenFlights: 'Un volo si è esaurito e per il prossimo serve altro caldo.',
@@ -63,6 +65,10 @@ export const reasons = {
   flyReceptiveFruit: 'Le olive sono recettive.',
   flyFavourable:
     'Le olive sono recettive, e con {{meanTemperature3Days}} °C di media la mosca vola e depone.',
+  flySlowedByHeat:
+    'Le massime della settimana, in media di {{maxTemperature7Days}} °C, rallentano la mosca ma non la fermano.',
+  flySlowedByCold:
+    'Con {{meanTemperature3Days}} °C di media la mosca rallenta, ma nelle ore miti depone ancora.',
   flyHeat:
     'Il caldo frena la mosca: le massime della settimana sono in media di {{maxTemperature7Days}} °C.',
   flyCold:
@@ -82,9 +88,12 @@ export const reasons = {
   knotHailWounds:
     'La grandine possibile in questi giorni ferisce i rami, e il batterio entra da lì.',
   knotRain: 'La pioggia tra {{previousDay}} e {{day}} ({{rain48Hours}} mm) lo diffonde.',
+  knotLightRain:
+    'La pioggia leggera tra {{previousDay}} e {{day}} ({{rain48Hours}} mm) non lo porta lontano.',
   knotDry: 'Con poca o nessuna pioggia fatica a diffondersi.',
   gardenMinimum: 'Nella notte tra {{previousDay}} e {{day}} la minima è di {{minTemperature}} °C.',
-  gardenNoFrost: 'Le prossime notti restano sopra la soglia di danno.',
+  gardenNoFrost: 'Le prossime due notti restano sopra la soglia di danno.',
+  gardenLowGround: 'È sopra la soglia di danno, ma con il cielo sereno nelle conche può brinare.',
   gardenTenderCrops: 'Dai 2 °C in giù può brinare al suolo, e le piante delicate si rovinano.',
   gardenHardyCrops:
     'Le insalate soffrono la brina; gli ortaggi invernali reggono fino a circa -4 °C.',

@@ -37,7 +37,7 @@ export const hazards = {
   drought: {
     note0: 'Riserva d’acqua del suolo: {{reservePct}}%. Basta a viti e olivi.',
     note1:
-      'Riserva d’acqua del suolo: {{reservePct}}%. Orto e piante giovani hanno bisogno d’acqua.',
+      'Riserva d’acqua del suolo: {{reservePct}}%. Se non piove, orto e piante giovani hanno bisogno d’acqua.',
     note2:
       'Riserva d’acqua del suolo: {{reservePct}}%, dopo tre mesi di piogge scarse. Soffrono anche le piante adulte.',
     note3:
@@ -64,8 +64,8 @@ export const hazards = {
       'Pioggia: {{dailyRainMm}} mm nel giorno, {{threeDayRainMm}} mm in tre giorni. Possibili allagamenti ed erosione.',
     note3:
       'Pioggia: {{dailyRainMm}} mm nel giorno, {{threeDayRainMm}} mm in tre giorni. Possibili piene e frane: segui gli avvisi della Protezione civile.',
-    action2: 'Tieni liberi i fossi e i mezzi fuori dai campi',
-    action3: 'Stai lontano da torrenti e pendii ripidi {{day}}',
+    action2: 'Libera i fossi e non entrare in campo con i mezzi',
+    action3: '{{day}} stai lontano da torrenti e pendii ripidi',
   },
   wind: {
     note0: 'Raffiche fino a {{gustKmh}} km/h: nessun danno atteso.',
@@ -82,7 +82,7 @@ export const hazards = {
       'Polvere fino a {{dustUgPerM3}} µg/m³: sporca foglie e frutti e irrita le vie respiratorie.',
     note3:
       'Polvere fino a {{dustUgPerM3}} µg/m³: aria malsana e deposito abbondante sulle colture.',
-    action2: 'Limita i lavori nella polvere di {{day}}',
+    action2: 'Limita i lavori all’aperto di {{day}} per la polvere',
     action3: 'Rimanda i lavori all’aperto di {{day}}',
   },
 };

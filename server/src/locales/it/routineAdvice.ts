@@ -27,7 +27,7 @@ export const routineAdvice = {
   downyLate: {
     shortAction: 'Controlla le foglie più giovani',
     action:
-      'Le macchie già presenti possono diffondersi alle foglie giovani. Cima le femminelle colpite: la vendemmia è vicina, meglio non trattare.',
+      'Le macchie già presenti possono diffondersi alle foglie giovani. Cima le femminelle colpite: dall’invaiatura di norma non si tratta più.',
   },
   powderyLow: {
     shortAction: 'Nessun intervento',
@@ -111,6 +111,11 @@ export const routineAdvice = {
     action:
       'Non potare finché le piante sono bagnate. Lascia per ultime quelle con tubercoli e disinfetta gli attrezzi.',
   },
+  knotFlowering: {
+    shortAction: 'Evita tagli e ferite',
+    action:
+      'In fioritura evita i tagli. Segna i rami con tubercoli: li toglierai in estate, con l’asciutto.',
+  },
   knotHarvest: {
     shortAction: 'Non raccogliere con il bagnato',
     action:
@@ -118,7 +123,12 @@ export const routineAdvice = {
   },
   gardenLow: {
     shortAction: 'Non serve coprire',
-    action: 'Non serve coprire l’orto nelle prossime notti.',
+    action: 'Non serve coprire l’orto nelle prossime due notti.',
+  },
+  gardenLowGround: {
+    shortAction: 'Copri solo nei fondovalle',
+    action:
+      'Se l’orto è in una conca o in un fondovalle, nelle sere serene copri le piante più delicate.',
   },
   gardenPrepare: {
     shortAction: 'Tieni pronti i teli',

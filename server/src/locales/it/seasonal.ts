@@ -1,7 +1,7 @@
 export const seasonal = {
   vineRest: {
     title: 'Sistema pali e fili del vigneto',
-    body: 'Per potare aspetta che siano cadute tutte le foglie. Intanto pulisci l’irroratrice e riparala dal gelo.',
+    body: 'Per potare aspetta che siano cadute tutte le foglie. Intanto pulisci l’irroratrice e mettila al riparo dal gelo.',
   },
   vinePruning: {
     title: 'È tempo di potare la vite',
@@ -9,7 +9,7 @@ export const seasonal = {
   },
   vineTying: {
     title: 'Finisci di potare e lega i tralci',
-    body: 'Lega prima che le gemme si gonfino, quando si staccano con niente. Controlla anche gli ugelli dell’irroratrice.',
+    body: 'Lega prima che le gemme si gonfino: dopo basta un tocco per staccarle. Controlla anche gli ugelli dell’irroratrice.',
   },
   vineBudbreak: {
     title: 'Tieni bassa l’erba tra i filari',

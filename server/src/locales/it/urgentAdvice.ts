@@ -4,7 +4,7 @@ export const urgentAdvice = {
     headline: 'Proteggi il vigneto prima della pioggia di {{day}}',
     shortAction: '{{day}} piove: proteggi prima',
     action:
-      'Proteggi foglie e grappoli con il rame prima della pioggia di {{day}}, a meno che l’ultimo trattamento sia recente e non dilavato.',
+      'Proteggi foglie e grappoli con il rame prima della pioggia di {{day}}, salvo che l’ultimo trattamento sia recente e non dilavato.',
   },
   downyAfterRain: {
     headline: 'Rinnova la protezione del vigneto dopo la pioggia',
@@ -22,7 +22,7 @@ export const urgentAdvice = {
     headline: 'Tieni il vigneto protetto dall’oidio',
     shortAction: 'Mantieni la protezione con lo zolfo',
     action:
-      'Tieni i grappoli protetti con lo zolfo, agli intervalli indicati in etichetta. Tratta nelle ore fresche: sopra i 30 °C può bruciare.',
+      'Tieni i grappoli protetti con lo zolfo, agli intervalli indicati in etichetta. Tratta nelle ore fresche: sopra i 30 °C lo zolfo può ustionare la vite.',
   },
   botrytisShoots: {
     headline: 'Dirada i germogli del vigneto contro la muffa',
@@ -56,7 +56,7 @@ export const urgentAdvice = {
   },
   flySample: {
     headline: 'Cerca la mosca su 100 olive',
-    shortAction: 'Controlla 100 olive ogni settimana',
+    shortAction: 'Cerca le larve in 100 olive',
     action:
       'Apri 10 olive per pianta su 10 piante. Intervieni solo se almeno 4–5 su 100 hanno uova o larve vive, e rispetta il tempo di carenza.',
   },

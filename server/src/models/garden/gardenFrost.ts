@@ -1,4 +1,5 @@
 import { GARDEN_FROST_THRESHOLD_C, MAX_SCORE } from '@rugiada/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { type AnnualPeriod, isInAnnualPeriod, type LocalDate } from '../../calendar';
 import type { RiskReason } from '../../locales/messageKeys';
@@ -28,7 +29,10 @@ const WINTER_SCORE_BY_MINIMUM: Curve = [
   [4, 0],
 ];
 
-export function isTenderCropSeason(date: LocalDate): boolean {
+/** From 05:00 a cover no longer helps, so the advice names the next cold night if there is one. */
+const MIN_COVER_DURATION_MS = 4 * millisecondsInHour;
+
+function isTenderCropSeason(date: LocalDate): boolean {
   return isInAnnualPeriod(date, TENDER_CROP_PERIOD);
 }
 
@@ -37,7 +41,10 @@ export function calculateGardenFrostScore(date: LocalDate, minTemperatureC: numb
   return interpolateCurve(curve, minTemperatureC);
 }
 
-export function createGardenFrostModel(upcomingNights: readonly Night[]): RiskModel {
+export function createGardenFrostModel(
+  upcomingNights: readonly Night[],
+  currentTimeMs: number
+): RiskModel {
   return {
     lookaheadDayCount: PROTECTION_LOOKAHEAD_DAYS,
     assessDay: ({ date }) => {
@@ -49,6 +56,7 @@ export function createGardenFrostModel(upcomingNights: readonly Night[]): RiskMo
       return {
         score,
         upperBoundScore: night.isComplete ? undefined : MAX_SCORE,
+        isTooLateToProtect: night.endMs - currentTimeMs <= MIN_COVER_DURATION_MS,
         reasons: ['gardenMinimum', getDamageReason(date, score)],
         factors: [
           createMaximumFactor('minTemperature', night.minTemperatureC, GARDEN_FROST_THRESHOLD_C),
@@ -59,6 +67,7 @@ export function createGardenFrostModel(upcomingNights: readonly Night[]): RiskMo
 }
 
 function getDamageReason(date: LocalDate, score: number): RiskReason {
-  if (score < MIN_MEDIUM_SCORE) return 'gardenNoFrost';
+  if (score === 0) return 'gardenNoFrost';
+  if (score < MIN_MEDIUM_SCORE) return 'gardenLowGround';
   return isTenderCropSeason(date) ? 'gardenTenderCrops' : 'gardenHardyCrops';
 }

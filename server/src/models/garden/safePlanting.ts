@@ -32,9 +32,13 @@ export function findSafePlantingDate(
   const isSafeNight = ({ isComplete, minTemperatureC }: Night): boolean =>
     isComplete && minTemperatureC !== null && minTemperatureC > DAMAGE_TEMPERATURES_C[frostClass];
 
-  for (const [index, week] of windowed(nights, SAFE_NIGHT_COUNT).entries()) {
-    const date = index === 0 ? validDate : week[0]?.date;
-    if (date && date >= earliestDate && week.every(isSafeNight)) return date;
-  }
-  return null;
+  const candidateNights = nights.filter(night => night.date >= earliestDate);
+  const safeNights = windowed(candidateNights, SAFE_NIGHT_COUNT).find(week =>
+    week.every(isSafeNight)
+  );
+  const firstSafeNight = safeNights?.[0];
+  if (!firstSafeNight) return null;
+  // During the day, the first of `nights` already has the date after `validDate`.
+  const isSafeOnValidDate = firstSafeNight === nights[0] && validDate >= earliestDate;
+  return isSafeOnValidDate ? validDate : firstSafeNight.date;
 }

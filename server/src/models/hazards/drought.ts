@@ -64,16 +64,16 @@ export function assessDrought(
 function simulateWaterBalance(
   days: readonly WeatherDay[],
   latitudeDegrees: number,
-  defaults: typeof WET_SCENARIO
+  scenario: typeof WET_SCENARIO
 ): WaterBalance[] {
   let soilDepletionMm = 0;
   return days.map(day => {
     const dayOfYear = getDayOfYear(day.date);
     if (dayOfYear === 1) soilDepletionMm = 0;
-    const rainMm = day.knownRainMm + day.missingRainHourCount * defaults.hourlyRainMm;
+    const rainMm = day.knownRainMm + day.missingRainHourCount * scenario.hourlyRainMm;
     const evapotranspirationMm = day.temperature
       ? calculateEvapotranspirationMm(day.temperature, latitudeDegrees, dayOfYear)
-      : defaults.evapotranspirationMm;
+      : scenario.evapotranspirationMm;
     const stressCoefficient = Math.min(
       1,
       (AVAILABLE_WATER_MM - soilDepletionMm) / STRESS_ONSET_RESERVE_MM

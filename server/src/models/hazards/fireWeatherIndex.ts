@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { getMonthlyValue } from '../climateNormals';
+import { getMonthlyValue } from '../../calendar';
 
 // The Canadian Forest Fire Weather Index System. Every coefficient in this file is from
 // Van Wagner and Pickett 1985, Forestry Technical Report 33.

@@ -31,7 +31,7 @@ const WORST_CASE = {
   freezingLevelM: 0,
 };
 
-type Defaults = typeof BEST_CASE;
+type Scenario = typeof BEST_CASE;
 
 function getCodeLevel(weatherCode: number): Level {
   if (weatherCode === HEAVY_HAIL_CODE) return 3;
@@ -39,21 +39,21 @@ function getCodeLevel(weatherCode: number): Level {
   return weatherCode >= MIN_THUNDERSTORM_CODE ? 1 : 0;
 }
 
-function getHourLevel(hour: WeatherHour, defaults: Defaults): Level {
-  const codeLevel = getCodeLevel(hour.weatherCode ?? defaults.weatherCode);
-  const isStorm = codeLevel > 0 || (getNumericRainMm(hour) ?? defaults.rainMm) >= MIN_STORM_RAIN_MM;
+function getHourLevel(hour: WeatherHour, scenario: Scenario): Level {
+  const codeLevel = getCodeLevel(hour.weatherCode ?? scenario.weatherCode);
+  const isStorm = codeLevel > 0 || (getNumericRainMm(hour) ?? scenario.rainMm) >= MIN_STORM_RAIN_MM;
   if (!isStorm) return 0;
   const stormRule = STORM_RULES.find(
     rule =>
-      (hour.capeJPerKg ?? defaults.capeJPerKg) >= rule.minCapeJPerKg &&
-      (hour.freezingLevelM ?? defaults.freezingLevelM) <= rule.maxFreezingLevelM
+      (hour.capeJPerKg ?? scenario.capeJPerKg) >= rule.minCapeJPerKg &&
+      (hour.freezingLevelM ?? scenario.freezingLevelM) <= rule.maxFreezingLevelM
   );
   return getHigherLevel(codeLevel, stormRule?.level ?? 0);
 }
 
-export function getHailLevel(timeline: Timeline, day: WeatherDay, defaults = BEST_CASE): Level {
+export function getHailLevel(timeline: Timeline, day: WeatherDay, scenario = BEST_CASE): Level {
   const level = day.hours.reduce<Level>(
-    (highest, hour) => getHigherLevel(highest, getHourLevel(hour, defaults)),
+    (highest, hour) => getHigherLevel(highest, getHourLevel(hour, scenario)),
     0
   );
   const isPredictable = timeline.forecastDays.indexOf(day) < PREDICTABLE_DAY_COUNT;

@@ -34,7 +34,7 @@ const WET_SCENARIO = {
 };
 const DRY_SCENARIO = { temperatureC: 35, humidityPct: 20, windSpeedKmh: 30, hourlyRainMm: 0 };
 
-type Defaults = typeof WET_SCENARIO;
+type Scenario = typeof WET_SCENARIO;
 
 /** Returns the assessment of each forecast day. */
 export function assessWildfire(timeline: Timeline): (HazardAssessment | null)[] {
@@ -63,11 +63,11 @@ function getWildfireLevel(fireWeatherIndex: number): Level {
 }
 
 /** The moisture codes restart on 1 January. */
-function simulateForecastIndices(timeline: Timeline, defaults: Defaults): number[] {
+function simulateForecastIndices(timeline: Timeline, scenario: Scenario): number[] {
   const indices: number[] = [];
   let codes = INITIAL_MOISTURE_CODES;
   for (const day of timeline.days) {
-    const weather = getFireWeather(timeline, day, defaults);
+    const weather = getFireWeather(timeline, day, scenario);
     codes = updateMoistureCodes(
       day.date.endsWith('-01-01') ? INITIAL_MOISTURE_CODES : codes,
       weather
@@ -80,14 +80,14 @@ function simulateForecastIndices(timeline: Timeline, defaults: Defaults): number
   return indices;
 }
 
-function getFireWeather(timeline: Timeline, { date }: WeatherDay, defaults: Defaults): FireWeather {
+function getFireWeather(timeline: Timeline, { date }: WeatherDay, scenario: Scenario): FireWeather {
   const hours = listTrailingHours(timeline, Date.parse(date) + OBSERVATION_UTC_TIME_MS, 24);
   const noon = hours.at(-1);
   return {
     month: getMonth(date),
-    temperatureC: noon?.temperatureC ?? defaults.temperatureC,
-    humidityPct: clamp(noon?.relativeHumidityPct ?? defaults.humidityPct, 0, 100),
-    windSpeedKmh: noon?.windSpeedKmh ?? defaults.windSpeedKmh,
-    rainMm: sumBy(hours, hour => hour.precipitationMm ?? defaults.hourlyRainMm),
+    temperatureC: noon?.temperatureC ?? scenario.temperatureC,
+    humidityPct: clamp(noon?.relativeHumidityPct ?? scenario.humidityPct, 0, 100),
+    windSpeedKmh: noon?.windSpeedKmh ?? scenario.windSpeedKmh,
+    rainMm: sumBy(hours, hour => hour.precipitationMm ?? scenario.hourlyRainMm),
   };
 }

@@ -19,7 +19,7 @@ import {
   type Season,
   type SeasonLookup,
 } from '../season';
-import { OLIVE_THRESHOLDS } from './phenology';
+import { OLIVE_STAGE_DEGREE_DAYS } from './phenology';
 import { averageKnownValues } from '../weather/hourlySeries';
 import { listTrailingDays, type Timeline, type WeatherDay } from '../weather/timeline';
 
@@ -43,8 +43,10 @@ const SURVIVAL_BY_MAX_TEMPERATURE: Curve = [
 const MIN_ACTIVE_TEMPERATURE_C = 16;
 const MAX_ACTIVE_TEMPERATURE_C = 29;
 const MAX_SURVIVAL_TEMPERATURE_C = 33;
-/** Below this weather factor, the explanation names heat or cold as the limit. */
-const MIN_FAVOURABLE_WEATHER_FACTOR = 0.4;
+
+/** By the weather factor, the explanation says that the fly is active, slowed or suppressed. */
+const MIN_ACTIVE_WEATHER_FACTOR = 0.7;
+const MIN_SLOWED_WEATHER_FACTOR = 0.25;
 const OPTIMAL_TEMPERATURE_C = 20;
 
 const DEVELOPMENT_BASE_C = 8.99;
@@ -89,7 +91,7 @@ export function createOliveFlyModel(
         reasons: [phase === 'fruit_set' ? 'flySoftPit' : weather.reason],
         factors: [
           ...weather.factors,
-          createMinimumFactor('degreeDays', degreeDays, OLIVE_THRESHOLDS.pitHardening),
+          createMinimumFactor('degreeDays', degreeDays, OLIVE_STAGE_DEGREE_DAYS.pitHardening),
         ],
       };
     },
@@ -110,17 +112,23 @@ function assessWeather(timeline: Timeline, day: WeatherDay): FlyWeather {
   const weatherFactor =
     interpolateCurve(ACTIVITY_BY_MEAN_TEMPERATURE, meanC) *
     interpolateCurve(SURVIVAL_BY_MAX_TEMPERATURE, meanMaxC);
-  const limitingReason = meanC < OPTIMAL_TEMPERATURE_C ? 'flyCold' : 'flyHeat';
   return {
     weatherFactor,
     isComplete: !temperatures.includes(null),
-    reason: weatherFactor >= MIN_FAVOURABLE_WEATHER_FACTOR ? 'flyFavourable' : limitingReason,
+    reason: getWeatherReason(weatherFactor, meanC),
     factors: [
       createMinimumFactor('meanTemperature3Days', meanC, MIN_ACTIVE_TEMPERATURE_C),
       createMaximumFactor('heatLimit', meanC, MAX_ACTIVE_TEMPERATURE_C),
       createMaximumFactor('maxTemperature7Days', meanMaxC, MAX_SURVIVAL_TEMPERATURE_C),
     ],
   };
+}
+
+function getWeatherReason(weatherFactor: number, meanTemperatureC: number): RiskReason {
+  if (weatherFactor >= MIN_ACTIVE_WEATHER_FACTOR) return 'flyFavourable';
+  const isSlowed = weatherFactor >= MIN_SLOWED_WEATHER_FACTOR;
+  if (meanTemperatureC < OPTIMAL_TEMPERATURE_C) return isSlowed ? 'flySlowedByCold' : 'flyCold';
+  return isSlowed ? 'flySlowedByHeat' : 'flyHeat';
 }
 
 /** The population grows with each generation that develops after pit hardening. */

@@ -37,9 +37,10 @@ const TEMPERATURE_FACTOR_BY_MEAN: Curve = [
   [35, 0.3],
 ];
 
-/** The thresholds shown to the grower. */
-const MIN_DISPERSAL_RAIN_MM = 1;
+/** The thresholds shown to the grower. With pruning wounds, about 5 mm give a medium score. */
+const MIN_DISPERSAL_RAIN_MM = 5;
 const MIN_WOUND_PCT = 25;
+const MIN_LIGHT_RAIN_MM = 1;
 
 interface Wound {
   woundFactor: number;
@@ -94,6 +95,11 @@ function findLargestWound(date: LocalDate, woundsByAgeDays: readonly Wound[]): W
   return maxBy([seasonalWound, ...healingWounds], wound => wound.woundFactor);
 }
 
+function getRainReason(rainMm: number): RiskReason {
+  if (rainMm >= MIN_DISPERSAL_RAIN_MM) return 'knotRain';
+  return rainMm >= MIN_LIGHT_RAIN_MM ? 'knotLightRain' : 'knotDry';
+}
+
 function assessInfection(
   timeline: Timeline,
   day: WeatherDay,
@@ -115,7 +121,7 @@ function assessInfection(
     score: potentialScore * woundFactor * rainFactor,
     upperBoundScore:
       potentialScore * (areWoundsKnown ? woundFactor : 1) * (isRainKnown ? rainFactor : 1),
-    reasons: [reason, rainMm >= MIN_DISPERSAL_RAIN_MM ? 'knotRain' : 'knotDry'],
+    reasons: [reason, getRainReason(rainMm)],
     factors: [
       createMinimumFactor(
         'rain48Hours',

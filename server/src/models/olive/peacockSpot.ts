@@ -24,7 +24,9 @@ const MIN_DISPERSAL_RAIN_MM = 1;
 /** The mapping to a score and the seasonal weights are assumed. */
 const POINTS_PER_SEVERITY = 25;
 const SUMMER_MONTHS = [7, 8];
+const SUMMER_WEIGHT = 0.3;
 const WINTER_MONTHS = [12, 1, 2];
+const WINTER_WEIGHT = 0.6;
 
 /** Returns the disease severity of Viruega et al. 2011, which is 0 without an infection. */
 function calculateInfectionSeverity(event: WetnessEvent | undefined): number {
@@ -83,8 +85,8 @@ export function createPeacockSpotModel(timeline: Timeline): RiskModel {
 
 function getSeasonalActivity(date: LocalDate): { weight: number; reasons: RiskReason[] } {
   const month = getMonth(date);
-  if (SUMMER_MONTHS.includes(month)) return { weight: 0.3, reasons: ['peacockSummer'] };
-  if (WINTER_MONTHS.includes(month)) return { weight: 0.6, reasons: ['peacockWinter'] };
+  if (SUMMER_MONTHS.includes(month)) return { weight: SUMMER_WEIGHT, reasons: ['peacockSummer'] };
+  if (WINTER_MONTHS.includes(month)) return { weight: WINTER_WEIGHT, reasons: ['peacockWinter'] };
   return { weight: 1, reasons: [] };
 }
 

@@ -7,7 +7,7 @@ import { createSeason, type Season } from '../season';
 const ANNUAL_SUM: DegreeDaySum = { variable: 'degreeDaysBase10', startDayOfYear: 1 };
 
 /** The sums of district stations on the usual dates of central Italy. */
-export const OLIVE_THRESHOLDS = {
+export const OLIVE_STAGE_DEGREE_DAYS = {
   budbreak: 50,
   leaves: 160,
   flowering: 330,
@@ -27,7 +27,7 @@ export function predictOliveSeason(
   year: number,
   thermalYear: readonly ThermalDay[]
 ): Season {
-  const { budbreak, leaves, flowering, fruitSet, pitHardening } = OLIVE_THRESHOLDS;
+  const { budbreak, leaves, flowering, fruitSet, pitHardening } = OLIVE_STAGE_DEGREE_DAYS;
   const pitHardeningDate = findThresholdDate(thermalYear, ANNUAL_SUM, pitHardening);
   const veraisonDate =
     pitHardeningDate && addCalendarDays(pitHardeningDate, DAYS_TO_VERAISON[cultivar]);

@@ -1,4 +1,4 @@
-import { MAX_SCORE } from '@rugiada/contract';
+import { getRiskLevel, MAX_SCORE } from '@rugiada/contract';
 import { clamp } from 'es-toolkit';
 
 import type { RiskReason } from '../../locales/messageKeys';
@@ -7,7 +7,6 @@ import {
   createMinimumFactor,
   createOutOfSeasonAssessment,
   createStageFactor,
-  MIN_HIGH_SCORE,
   MIN_MEDIUM_SCORE,
   PROTECTION_LOOKAHEAD_DAYS,
   type RiskFactor,
@@ -48,6 +47,9 @@ const STAGE_WEIGHTS: SeasonalCurve = [
   { phase: 'ripening', value: 0.8 },
   { phase: 'ripening', dayOffset: 14, value: 1 },
 ];
+
+/** From this event score, the explanation says that the wetness is almost long enough. */
+const MIN_NEAR_INFECTION_SCORE = 20;
 
 function calculateLogitPerWetHour(temperatureC: number): number {
   return -0.374927 + 0.061601 * temperatureC - 0.001511 * temperatureC ** 2;
@@ -108,9 +110,16 @@ export function createBotrytisModel(
 
 function listReasons(event: WetnessEvent | undefined, stageWeight: number): RiskReason[] {
   if (!event) return ['botrytisDry'];
-  if (scoreEvent(event) < MIN_MEDIUM_SCORE) return ['shortWetness'];
-  const isStageLimiting = MAX_SCORE * stageWeight < MIN_HIGH_SCORE;
-  return isStageLimiting ? ['botrytisInfection', 'botrytisResistantStage'] : ['botrytisInfection'];
+  const eventScore = scoreEvent(event);
+  if (eventScore < MIN_NEAR_INFECTION_SCORE) return ['shortWetness'];
+  if (eventScore < MIN_MEDIUM_SCORE) return ['botrytisNearInfection'];
+
+  const reasons: RiskReason[] = ['botrytisInfection'];
+  if (event.meanTemperatureC < MIN_TEMPERATURE_C) reasons.push('botrytisCold');
+  if (getRiskLevel(eventScore * stageWeight) < getRiskLevel(eventScore)) {
+    reasons.push('botrytisResistantStage');
+  }
+  return reasons;
 }
 
 function listWetnessFactors(event: WetnessEvent | undefined, day: WeatherDay): RiskFactor[] {

@@ -12,7 +12,7 @@ const SPRING_SUM: DegreeDaySum = { variable: 'degreeDaysBase10', startDayOfYear:
 const SUMMER_SUM: DegreeDaySum = { variable: 'degreeDaysBase0', startDayOfYear: 60 };
 
 /** Assumed. */
-const SPRING_THRESHOLDS = {
+const SPRING_STAGE_DEGREE_DAYS = {
   aglianico: { budbreak: 70, leaves: 110 },
   falanghina: { budbreak: 65, leaves: 105 },
   merlot: { budbreak: 75, leaves: 115 },
@@ -20,7 +20,7 @@ const SPRING_THRESHOLDS = {
 };
 
 /** Flowering of Merlot and Syrah is published (Parker 2013). The other values are assumed. */
-const SUMMER_THRESHOLDS = {
+const SUMMER_STAGE_DEGREE_DAYS = {
   aglianico: { flowering: 1350, fruitSet: 1505, veraison: 3150, ripening: 3700 },
   falanghina: { flowering: 1269, fruitSet: 1425, veraison: 2950, ripening: 3500 },
   merlot: { flowering: 1269, fruitSet: 1425, veraison: 2835, ripening: 3385 },
@@ -43,8 +43,8 @@ export function predictVineSeason(
   year: number,
   thermalYear: readonly ThermalDay[]
 ): Season {
-  const { budbreak, leaves } = SPRING_THRESHOLDS[variety];
-  const { flowering, fruitSet, veraison, ripening } = SUMMER_THRESHOLDS[variety];
+  const { budbreak, leaves } = SPRING_STAGE_DEGREE_DAYS[variety];
+  const { flowering, fruitSet, veraison, ripening } = SUMMER_STAGE_DEGREE_DAYS[variety];
   const ripeningDate = findThresholdDate(thermalYear, SUMMER_SUM, ripening);
   return createSeason(
     [

@@ -41,6 +41,12 @@ const SCORE_BY_INDEX: Curve = [
   [60, 50],
   [100, 100],
 ];
+const STAGE_WEIGHTS = {
+  powderyEarlyStage: 0.49,
+  powderyCriticalStage: 1,
+  powderyLateStage: 0.7,
+  berriesResistant: 0.3,
+};
 const CRITICAL_DAYS_BEFORE_FLOWERING = 14;
 const CRITICAL_DAYS_AFTER_FLOWERING = 28;
 
@@ -92,17 +98,18 @@ function assessPressure(
     SCORE_BY_INDEX,
     calculateIndex(weather.worstCaseConditions)
   );
-  const stage = getStageSusceptibility(season, day.date);
+  const stageReason = getStageReason(season, day.date);
+  const stageWeight = STAGE_WEIGHTS[stageReason];
   const favourableHourCount = weather.knownConditions[day.index]?.favourableHourCount;
   return {
-    score: pressureScore * stage.weight,
-    upperBoundScore: worstCaseScore * stage.weight,
-    reasons: [getPressureReason(pressureScore), stage.reason],
+    score: pressureScore * stageWeight,
+    upperBoundScore: worstCaseScore * stageWeight,
+    reasons: [getPressureReason(pressureScore), stageReason],
     factors: [
       createMinimumFactor('pressureIndex', pressureIndex, EPIDEMIC_ONSET_INDEX),
       createMinimumFactor('favourableHours', favourableHourCount, MIN_FAVOURABLE_HOUR_COUNT),
       createMaximumFactor('maxTemperature', day.temperature?.maxC, LETHAL_TEMPERATURE_C),
-      createStageFactor(stage.weight),
+      createStageFactor(stageWeight),
     ],
   };
 }
@@ -112,18 +119,13 @@ function getPressureReason(pressureScore: number): RiskReason {
   return pressureScore >= MIN_MEDIUM_SCORE ? 'powderyMediumPressure' : 'powderyLowPressure';
 }
 
-function getStageSusceptibility(
-  season: Season,
-  date: LocalDate
-): { weight: number; reason: RiskReason } {
-  if (hasReachedPhase(season, 'veraison', date)) return { weight: 0.3, reason: 'berriesResistant' };
+function getStageReason(season: Season, date: LocalDate): keyof typeof STAGE_WEIGHTS {
+  if (hasReachedPhase(season, 'veraison', date)) return 'berriesResistant';
   const daysSinceFlowering = countDaysSincePhase(season, 'flowering', date);
-  if (daysSinceFlowering < -CRITICAL_DAYS_BEFORE_FLOWERING) {
-    return { weight: 0.49, reason: 'powderyEarlyStage' };
-  }
+  if (daysSinceFlowering < -CRITICAL_DAYS_BEFORE_FLOWERING) return 'powderyEarlyStage';
   return daysSinceFlowering <= CRITICAL_DAYS_AFTER_FLOWERING
-    ? { weight: 1, reason: 'powderyCriticalStage' }
-    : { weight: 0.7, reason: 'powderyLateStage' };
+    ? 'powderyCriticalStage'
+    : 'powderyLateStage';
 }
 
 function isAscosporeRelease({ knownRainMm, temperature }: WeatherDay): boolean {

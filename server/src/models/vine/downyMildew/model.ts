@@ -105,7 +105,7 @@ function scoreEpidemic(
   if (epidemic.secondaryInfectionDates.includes(date)) reasons.push('downySecondary');
   if (incubation) reasons.push('downyIncubation', getSymptomReason(incubation));
   if (reasons.length > 0) {
-    const score = MIN_MEDIUM_SCORE + MAX_LOW_SCORE * severity;
+    const score = calculateMediumScore(severity);
     return { score, scoreCap: MAX_MEDIUM_SCORE, reasons, symptomDate: incubation?.symptomDate };
   }
   return {
@@ -122,7 +122,7 @@ function scorePrimaryInfection(
 ): EpidemicScore {
   if (phase === 'veraison' || phase === 'ripening') {
     return {
-      score: MIN_MEDIUM_SCORE + MAX_LOW_SCORE * severity,
+      score: calculateMediumScore(severity),
       reasons: ['downyPrimary', 'berriesResistant'],
     };
   }
@@ -131,6 +131,10 @@ function scorePrimaryInfection(
     reasons: ['downyPrimary', getSymptomReason(incubation)],
     symptomDate: incubation.symptomDate,
   };
+}
+
+function calculateMediumScore(severity: number): number {
+  return MIN_MEDIUM_SCORE + (MAX_MEDIUM_SCORE - MIN_MEDIUM_SCORE) * severity;
 }
 
 function getSymptomReason({ symptomDate }: Incubation): RiskReason {

@@ -16,8 +16,12 @@ export const MIN_RAIN_MM = 10;
 export const MIN_MEAN_TEMPERATURE_C = 10;
 const WINDOW_HOUR_COUNT = 24;
 
-/** Less is drizzle. A window with 10 mm always has an hour with this much. */
-const MIN_RAIN_ONSET_MM = 0.4;
+/**
+ * A lighter shower earlier in the window leaves time to spray, so it is not the onset.
+ * Every window with 10 mm has 6 consecutive hours with a quarter of that. Assumed.
+ */
+const ONSET_HOUR_COUNT = 6;
+const MIN_ONSET_RAIN_MM = 2.5;
 
 export interface RainWindow {
   hours: WeatherHour[];
@@ -28,35 +32,49 @@ export interface RainWindow {
 export interface InfectingRain {
   /** The wettest window that meets the rule. */
   window: RainWindow;
-  startMs: number;
+  startMs: number | undefined;
 }
 
 function listRainWindows(timeline: Timeline, day: WeatherDay): RainWindow[] {
   return day.hours.map(({ timeMs }) => {
     const hours = listTrailingHours(timeline, timeMs, WINDOW_HOUR_COUNT);
-    return { hours, rainMm: roundAggregate(sumBy(hours, hour => hour.precipitationMm ?? 0)) };
+    return { hours, rainMm: sumRainMm(hours) };
   });
+}
+
+function sumRainMm(hours: readonly WeatherHour[]): number {
+  return roundAggregate(sumBy(hours, hour => hour.precipitationMm ?? 0));
 }
 
 export function calculateMeanTemperatureC({ hours }: RainWindow): number | null {
   return averageKnownValues(hours.map(hour => hour.temperatureC));
 }
 
-function isWarmEnough(window: RainWindow): boolean {
-  return (calculateMeanTemperatureC(window) ?? -Infinity) >= MIN_MEAN_TEMPERATURE_C;
+function isInfectingWindow(window: RainWindow): boolean {
+  return (
+    window.rainMm >= MIN_RAIN_MM &&
+    (calculateMeanTemperatureC(window) ?? -Infinity) >= MIN_MEAN_TEMPERATURE_C
+  );
 }
 
 /** Searches the rolling 24 h windows that end in `day`. */
 export function findInfectingRain(timeline: Timeline, day: WeatherDay): InfectingRain | null {
   if (sumTrailingRainMm(timeline, day, 2) < MIN_RAIN_MM) return null;
 
-  const windows = listRainWindows(timeline, day).filter(({ rainMm }) => rainMm >= MIN_RAIN_MM);
-  const onsetHour = windows
-    .find(isWarmEnough)
-    ?.hours.find(hour => (hour.precipitationMm ?? 0) >= MIN_RAIN_ONSET_MM);
-  if (!onsetHour) return null;
-  const window = windows.sort((first, second) => second.rainMm - first.rainMm).find(isWarmEnough);
-  return window ? { window, startMs: onsetHour.timeMs - millisecondsInHour } : null;
+  const windows = listRainWindows(timeline, day).filter(isInfectingWindow);
+  const [firstWindow] = windows;
+  const wettestWindow = maxBy(windows, ({ rainMm }) => rainMm);
+  if (!firstWindow || !wettestWindow) return null;
+  return { window: wettestWindow, startMs: findRainOnsetMs(firstWindow) };
+}
+
+function findRainOnsetMs({ hours }: RainWindow): number | undefined {
+  const onsetHour = hours.find(
+    (hour, index) =>
+      (hour.precipitationMm ?? 0) > 0 &&
+      sumRainMm(hours.slice(index, index + ONSET_HOUR_COUNT)) >= MIN_ONSET_RAIN_MM
+  );
+  return onsetHour && onsetHour.timeMs - millisecondsInHour;
 }
 
 /** Of equally wet windows this returns the last, which on a dry day is the day itself. */
