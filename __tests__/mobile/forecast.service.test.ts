@@ -46,6 +46,7 @@ describe('fetchFallbackForecast', () => {
         date: '2025-03-10',
         tMin: 2.1,
         tMax: 14.2,
+        nightMinimumC: null,
         rainMm: 0.4,
         windGustKmh: 18,
         humidityPct: 71,

@@ -78,7 +78,9 @@ test('another month with nothing to transplant', async ({ app, page, t }) => {
 test('no safe sowing window', async ({ app, page, t }) => {
   await app.transformBulletin(bulletin => ({
     ...bulletin,
-    forecast: bulletin.forecast.map((day, index) => (index % 4 === 3 ? { ...day, tMin: -5 } : day)),
+    forecast: bulletin.forecast.map((day, index) =>
+      index % 4 === 3 ? { ...day, nightMinimumC: -5 } : day
+    ),
     gardenAdvice: bulletin.gardenAdvice.map(item => ({ ...item, safeFrom: null })),
   }));
   await app.open({ date: '2027-01-15' });

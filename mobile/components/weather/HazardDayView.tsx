@@ -90,12 +90,12 @@ export function HazardDayView({ hazards, date, onSelectDate }: HazardDayViewProp
           message={t('weather.estimate.description')}
         />
       )}
-      <NextNightFrostBanner hazards={hazards} date={date} onSelectDate={onSelectDate} />
       {elevatedEntries.map(entry => (
         <ListSection key={entry.type}>
           <HazardDetails entry={entry} />
         </ListSection>
       ))}
+      <NextNightFrostBanner hazards={hazards} date={date} onSelectDate={onSelectDate} />
       {otherEntries.length > 0 && (
         <ListSection>
           {otherEntries.map(entry => (
