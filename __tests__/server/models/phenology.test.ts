@@ -1,4 +1,8 @@
-import { createScenarioBulletin, type ScenarioOptions } from '../../support/modelFixtures';
+import {
+  createColdNight,
+  createScenarioBulletin,
+  type ScenarioOptions,
+} from '../../support/modelFixtures';
 
 function getPhenology(variety, date, options?: ScenarioOptions) {
   return createScenarioBulletin(date, options).phenology.find(entry => entry.variety === variety);
@@ -59,8 +63,21 @@ describe('phenology', () => {
       nextStageDate,
     });
   });
+});
 
-  it('gives one seasonal task for each distinct stage of a crop', () => {
+describe('seasonal advice', () => {
+  it.each([
+    [-3.9, 'Prune and feed the olive trees'],
+    [-4, 'Wait before pruning the olive trees'],
+  ])('before a night at %d °C gives olive growers "%s"', (temperatureC, expectedTitle) => {
+    const { seasonalAdvice } = createScenarioBulletin('2026-01-20', {
+      overrides: [createColdNight('2026-01-22', temperatureC)],
+    });
+
+    expect(seasonalAdvice.find(advice => advice.crop === 'olive')?.title).toBe(expectedTitle);
+  });
+
+  it('gives one task for each distinct stage of a crop', () => {
     expect(createScenarioBulletin('2026-02-14').seasonalAdvice).toMatchObject([
       { crop: 'vine', varieties: ['aglianico', 'falanghina'] },
       { crop: 'vine', varieties: ['merlot', 'syrah'], title: 'Time to prune the vines' },

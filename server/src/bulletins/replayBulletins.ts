@@ -5,14 +5,15 @@ import {
   type Language,
   type Position,
 } from '@rugiada/contract';
+import { memoize } from 'es-toolkit';
 
-import { addCalendarDays, getLocalTimeMs, listDates, type LocalDate } from '../calendar';
+import { getLocalTimeMs, listDates, type LocalDate } from '../calendar';
 import { createBulletin } from './createBulletin';
+import { getHistoryStartDate } from '../models/weather/timeline';
 import type { WeatherHour } from '../weather/weatherHour';
 
 /** 05:30, the time of the server's morning ingestion. */
 const MORNING_ISSUE_HOUR = 5.5;
-const PROVIDER_FORECAST_DAY_COUNT = 15;
 
 interface ReplayOptions {
   /** Recorded weather in ascending time order. */
@@ -33,9 +34,12 @@ export function* replayBulletins(options: ReplayOptions): Generator<Bulletin> {
   const { position, fromDate, toDate, language, localHours = [MORNING_ISSUE_HOUR] } = options;
   const cellId = getCellId(position);
   const elevationM = findDistrictCell(cellId)?.elevationM ?? null;
+  // Without this, every bulletin would scan the earlier years of a long record.
+  const listHoursFrom = memoize((startMs: number) =>
+    options.hours.filter(hour => hour.timeMs >= startMs)
+  );
   for (const date of listDates(fromDate, toDate)) {
-    const forecastEndMs = getLocalTimeMs(addCalendarDays(date, PROVIDER_FORECAST_DAY_COUNT), 0);
-    const hours = options.hours.filter(hour => hour.timeMs <= forecastEndMs);
+    const hours = listHoursFrom(getLocalTimeMs(getHistoryStartDate(date), 0));
     for (const localHour of localHours) {
       const currentTime = new Date(getLocalTimeMs(date, localHour));
       yield createBulletin({

@@ -4,7 +4,9 @@ import { uniq } from 'es-toolkit';
 import type { AssemblyContext, VarietySeasons } from './context';
 import { getMonth, getMonthlyValue } from '../../calendar';
 import type { Messages } from '../../locales/messageKeys';
+import { BARK_DAMAGE_TEMPERATURE_C } from '../../models/olive/oliveKnot';
 import { getPhase, type Phase } from '../../models/season';
+import { findColdestImminentNight } from '../../models/weather/nights';
 
 type TaskId = keyof Messages['seasonal'];
 type WinterPeriod = 'earlyWinter' | 'midwinter' | 'lateWinter';
@@ -42,6 +44,8 @@ const GARDEN_TASKS: readonly TaskId[] = [
   'gardenDecember',
 ];
 
+const OLIVE_PRUNING_TASKS: readonly TaskId[] = ['olivePruning', 'oliveBudbreak'];
+
 const FIRST_LATE_WINTER_MONTH = 3;
 const FIRST_EARLY_WINTER_MONTH = 11;
 
@@ -63,7 +67,10 @@ function listCropAdvice(
   const getTaskId = ({ getSeason }: VarietySeasons): TaskId => {
     const phase = getPhase(getSeason(validDate), validDate);
     const period = phase === 'dormant' ? getWinterPeriod(getMonth(validDate)) : phase;
-    return TASKS_BY_PERIOD[period][crop];
+    const taskId = TASKS_BY_PERIOD[period][crop];
+    return OLIVE_PRUNING_TASKS.includes(taskId) && isHardFrostForecast(context)
+      ? 'oliveRest'
+      : taskId;
   };
   return uniq(varieties.map(getTaskId)).map(taskId => {
     const taskVarieties = varieties
@@ -71,6 +78,11 @@ function listCropAdvice(
       .map(entry => entry.variety);
     return renderTask(context, crop, taskId, taskVarieties);
   });
+}
+
+function isHardFrostForecast({ upcomingNights }: AssemblyContext): boolean {
+  const minTemperatureC = findColdestImminentNight(upcomingNights)?.minTemperatureC ?? Infinity;
+  return minTemperatureC <= BARK_DAMAGE_TEMPERATURE_C;
 }
 
 function getWinterPeriod(month: number): WinterPeriod {

@@ -86,7 +86,7 @@ export const reasons = {
   knotHailWounds: 'Hail around these dates can wound the branches, and the bacteria enter there.',
   knotRain: 'Rain over {{previousDay}} and {{day}} ({{rain48Hours}} mm) spreads them.',
   knotLightRain:
-    'Light rain over {{previousDay}} and {{day}} ({{rain48Hours}} mm) does not carry them far.',
+    'Light rain over {{previousDay}} and {{day}} ({{rain48Hours}} mm) carries them only to nearby wounds.',
   knotDry: 'With little or no rain they hardly spread.',
   gardenMinimum:
     'The minimum from {{previousDay}} night to {{day}} morning is {{minTemperature}} °C.',

@@ -89,7 +89,7 @@ export const reasons = {
     'La grandine possibile in questi giorni ferisce i rami, e il batterio entra da lì.',
   knotRain: 'La pioggia tra {{previousDay}} e {{day}} ({{rain48Hours}} mm) lo diffonde.',
   knotLightRain:
-    'La pioggia leggera tra {{previousDay}} e {{day}} ({{rain48Hours}} mm) non lo porta lontano.',
+    'La pioggia leggera tra {{previousDay}} e {{day}} ({{rain48Hours}} mm) lo porta solo alle ferite vicine.',
   knotDry: 'Con poca o nessuna pioggia fatica a diffondersi.',
   gardenMinimum: 'Nella notte tra {{previousDay}} e {{day}} la minima è di {{minTemperature}} °C.',
   gardenNoFrost: 'Le prossime due notti restano sopra la soglia di danno.',

@@ -45,7 +45,7 @@ const MAX_ACTIVE_TEMPERATURE_C = 29;
 const MAX_SURVIVAL_TEMPERATURE_C = 33;
 
 /** By the weather factor, the explanation says that the fly is active, slowed or suppressed. */
-const MIN_ACTIVE_WEATHER_FACTOR = 0.7;
+const MIN_ACTIVE_WEATHER_FACTOR = 0.6;
 const MIN_SLOWED_WEATHER_FACTOR = 0.25;
 const OPTIMAL_TEMPERATURE_C = 20;
 

@@ -7,23 +7,23 @@ import { type Curve, interpolateCurve } from '../interpolate';
 /** Variables that change slowly are known across a gap of this length. Rain and gusts never are. */
 export const MAX_BRIDGED_GAP_HOURS = 2;
 
-/** Returns one entry for each hour that ends after `startMs` and up to `endMs`. */
+/** Returns an entry for each hour that ends within (startMs, endMs]. `hours` must be sorted. */
 export function createHourlySeries(
   hours: readonly WeatherHour[],
   startMs: number,
   endMs: number
 ): WeatherHour[] {
-  const series: WeatherHour[] = [];
-  const getNextTimeMs = (): number => startMs + (series.length + 1) * millisecondsInHour;
-  const padSeriesUntil = (timeMs: number): void => {
-    while (getNextTimeMs() < timeMs) series.push(createEmptyWeatherHour(getNextTimeMs()));
-  };
+  const hourCount = (endMs - startMs) / millisecondsInHour;
+  const firstTimeMs = startMs + millisecondsInHour;
+  const hoursByIndex = new Array<WeatherHour | null>(hourCount).fill(null);
   for (const hour of hours) {
-    if (hour.timeMs > endMs) break;
-    padSeriesUntil(hour.timeMs);
-    if (hour.timeMs === getNextTimeMs()) series.push(hour);
+    const index = (hour.timeMs - firstTimeMs) / millisecondsInHour;
+    if (index >= hourCount) break;
+    if (index >= 0) hoursByIndex[index] = hour;
   }
-  padSeriesUntil(endMs + millisecondsInHour);
+  const series = hoursByIndex.map(
+    (hour, index) => hour ?? createEmptyWeatherHour(firstTimeMs + index * millisecondsInHour)
+  );
 
   if (series.some(hour => hour.temperatureC === null || hour.relativeHumidityPct === null)) {
     fillShortGaps(series, 'temperatureC');

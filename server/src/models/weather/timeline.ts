@@ -60,8 +60,12 @@ export interface Timeline {
   forecastDays: WeatherDay[];
 }
 
+export function getHistoryStartDate(validDate: LocalDate): LocalDate {
+  return `${getYear(validDate) - 1}-12-01`;
+}
+
 export function createTimeline(inputHours: readonly WeatherHour[], validDate: LocalDate): Timeline {
-  const firstDate = `${getYear(validDate) - 1}-12-01`;
+  const firstDate = getHistoryStartDate(validDate);
   const lastDate = addCalendarDays(validDate, FORECAST_DAY_COUNT - 1);
   const startMs = getLocalTimeMs(firstDate, 0);
   const hours = createHourlySeries(inputHours, startMs, getLocalTimeMs(lastDate, 24));

@@ -50,22 +50,21 @@ export function calculateMeanTemperatureC({ hours }: RainWindow): number | null 
   return averageKnownValues(hours.map(hour => hour.temperatureC));
 }
 
-function isInfectingWindow(window: RainWindow): boolean {
-  return (
-    window.rainMm >= MIN_RAIN_MM &&
-    (calculateMeanTemperatureC(window) ?? -Infinity) >= MIN_MEAN_TEMPERATURE_C
-  );
+function meetsTemperatureThreshold(window: RainWindow): boolean {
+  return (calculateMeanTemperatureC(window) ?? -Infinity) >= MIN_MEAN_TEMPERATURE_C;
 }
 
 /** Searches the rolling 24 h windows that end in `day`. */
 export function findInfectingRain(timeline: Timeline, day: WeatherDay): InfectingRain | null {
   if (sumTrailingRainMm(timeline, day, 2) < MIN_RAIN_MM) return null;
 
-  const windows = listRainWindows(timeline, day).filter(isInfectingWindow);
-  const [firstWindow] = windows;
-  const wettestWindow = maxBy(windows, ({ rainMm }) => rainMm);
-  if (!firstWindow || !wettestWindow) return null;
-  return { window: wettestWindow, startMs: findRainOnsetMs(firstWindow) };
+  const windows = listRainWindows(timeline, day).filter(({ rainMm }) => rainMm >= MIN_RAIN_MM);
+  const firstWindow = windows.find(meetsTemperatureThreshold);
+  if (!firstWindow) return null;
+  const wettestWindow = windows
+    .sort((first, second) => second.rainMm - first.rainMm)
+    .find(meetsTemperatureThreshold);
+  return { window: wettestWindow ?? firstWindow, startMs: findRainOnsetMs(firstWindow) };
 }
 
 function findRainOnsetMs({ hours }: RainWindow): number | undefined {
