@@ -8,6 +8,6 @@ import { createDeviceServices } from '@/device/createDeviceServices';
 
 const services = createDeviceServices();
 
-defineBackgroundTask(services.alerts.runBackgroundCheck);
+defineBackgroundTask(services.runBackgroundTask);
 void SplashScreen.preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -23,6 +23,10 @@ jest.mock('expo-background-task');
 jest.mock('expo-notifications', () =>
   jest.requireActual('../support/mobile/expoNotificationsMock')
 );
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  getNetworkStateAsync: async () => ({ type: 'CELLULAR' }),
+}));
 jest.mock('expo-task-manager');
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'it' }] }));
 

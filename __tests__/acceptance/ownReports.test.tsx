@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp, returnToForeground } from '../support/mobile/renderApp';
 import {
   deleteHailReport,
+  openReportForm,
   renderAppWithSentReport,
   renderReportForm,
   sendHailReport,
@@ -13,6 +14,7 @@ async function sendHailReportWithResponse(status) {
   const device = await renderReportForm();
   device.reportServer.handlePost.mockReturnValueOnce([status]);
   await sendHailReport();
+  return device;
 }
 
 describe('My reports', () => {
@@ -51,6 +53,15 @@ describe('My reports', () => {
     await returnToForeground();
 
     expect(screen.getByText('Sent')).toBeVisible();
+  });
+
+  it("keeps the backoff on a return from the next report's camera", async () => {
+    const { reportServer } = await sendHailReportWithResponse(500);
+    await openReportForm();
+
+    await returnToForeground();
+
+    expect(reportServer.uploads).toHaveLength(1);
   });
 
   it('shows the limit message after a 429', async () => {

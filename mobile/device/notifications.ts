@@ -43,6 +43,7 @@ export const notificationAdapter: NotificationAdapter = {
     await Notifications.setNotificationChannelAsync('weather', {
       name: channelNames.weather,
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     });
     await Notifications.setNotificationChannelAsync('crops', {
       name: channelNames.crops,

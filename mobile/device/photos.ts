@@ -24,9 +24,14 @@ export interface PhotoAdapter {
   appendPhoto(form: FormData, partName: string, uri: string): Promise<void>;
   listFileNames(): string[];
   deletePhoto(fileName: string): void;
+  /** Deletes the originals, with their metadata, that remain if the app is killed during a pick. */
+  clearPickerCache(): void;
 }
 
 const JPEG_QUALITY = 0.7;
+
+/** Where expo-image-picker writes inside the cache directory. It never deletes those files. */
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
 
 /** Resolves with the URI of the chosen image, or null if cancelled. */
 export async function launchPicker(source: PhotoSource): Promise<string | null> {
@@ -88,4 +93,8 @@ export const photoAdapter: PhotoAdapter = {
     return directory.exists ? directory.list().map(file => file.name) : [];
   },
   deletePhoto: fileName => new File(getPhotoDirectory(), fileName).delete(),
+  clearPickerCache() {
+    const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  },
 };

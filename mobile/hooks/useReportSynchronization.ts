@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useServices } from '@/contexts/ServicesContext';
 /** Runs the report queue when the app opens, returns from the background or reconnects. */
 export function useReportSynchronization(): void {
   const { network, reports } = useServices();
+  const navigation = useNavigation();
 
   useEffect(() => {
     // A form leaves its photo behind if the app is killed while it is open.
@@ -16,11 +18,18 @@ export function useReportSynchronization(): void {
       if (isOnline) void reports.sendDueRequests();
     });
 
+    function handleForeground(): void {
+      // Android is `background` behind the form's camera, gallery and permission prompts. Bypassing
+      // the backoff on each return from them would use up the attempts of the queued reports.
+      const isFormOpen = navigation.getState()?.routes.at(-1)?.name === 'NewReport';
+      void (isFormOpen ? reports.sendDueRequests() : reports.sendPendingRequests());
+    }
+
     let wasInBackground = AppState.currentState === 'background';
     const appStateSubscription = AppState.addEventListener('change', status => {
       // iOS is `inactive` behind a system dialog, which must not consume an upload attempt.
       if (status === 'inactive') return;
-      if (status === 'active' && wasInBackground) void reports.sendPendingRequests();
+      if (status === 'active' && wasInBackground) handleForeground();
       wasInBackground = status === 'background';
     });
 
@@ -28,5 +37,5 @@ export function useReportSynchronization(): void {
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
-  }, [network, reports]);
+  }, [navigation, network, reports]);
 }

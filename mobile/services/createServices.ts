@@ -19,6 +19,8 @@ export interface Services extends Adapters {
   reports: ReportService;
   alerts: AlertService;
   deleteLocalData(): Promise<void>;
+  /** Does what a mounted app would: loads storage, checks alerts and sends the due reports. */
+  runBackgroundTask(): Promise<void>;
 }
 
 /** Builds the app's services without any I/O. `storage.loadAll()` must resolve before their use. */
@@ -35,9 +37,28 @@ export function createServices(adapters: Adapters): Services {
   const alerts = createAlertService({ ...dependencies, bulletins });
 
   async function deleteLocalData(): Promise<void> {
-    await Promise.all([reports.reset(), alerts.reset()]);
+    // In this order a failure of either reset keeps the profile, so the user can try again.
+    await reports.reset();
+    await alerts.reset();
     await storage.clearAll();
   }
 
-  return { ...dependencies, bulletins, treatments, reports, alerts, deleteLocalData };
+  async function runBackgroundTask(): Promise<void> {
+    await storage.loadAll();
+    try {
+      await alerts.runBackgroundCheck();
+    } finally {
+      await reports.sendDueRequests();
+    }
+  }
+
+  return {
+    ...dependencies,
+    bulletins,
+    treatments,
+    reports,
+    alerts,
+    deleteLocalData,
+    runBackgroundTask,
+  };
 }

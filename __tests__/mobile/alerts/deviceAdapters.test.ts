@@ -27,13 +27,16 @@ describe('notificationAdapter', () => {
     expect(await notificationAdapter.getPermission()).toBe(expectedPermission);
   });
 
-  it('creates a high-importance weather channel and a crop channel on Android', async () => {
+  it('creates a vibrating, high-importance weather channel and a crop channel on Android', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
 
     await notificationAdapter.configure({ weather: 'Weather', crops: 'Crops' });
 
     expect(Notifications.setNotificationChannelAsync.mock.calls).toEqual([
-      ['weather', { name: 'Weather', importance: Notifications.AndroidImportance.HIGH }],
+      [
+        'weather',
+        { name: 'Weather', importance: Notifications.AndroidImportance.HIGH, enableVibrate: true },
+      ],
       ['crops', { name: 'Crops', importance: Notifications.AndroidImportance.DEFAULT }],
     ]);
   });

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import {
   createAlertDevice,
   createAlertFixture,
@@ -85,20 +87,23 @@ describe('repeated alerts', () => {
     expect(listDisplayedTitles(device)).toEqual(['hail']);
   });
 
-  it('does not let a frost night that is ending suppress the next one', async () => {
-    await pollAlerts('2027-05-11T06:30', [
-      createAlertFixture({ date: '2027-05-11', title: 'ending' }),
-    ]);
+  it.each(['05:00', '05:45', '06:30'])(
+    'does not let a frost night that is ending at %s suppress the next one',
+    async time => {
+      await pollAlerts(`2027-05-11T${time}`, [
+        createAlertFixture({ date: '2027-05-11', title: 'ending' }),
+      ]);
 
-    await pollAlerts('2027-05-11T17:30', [
-      createAlertFixture({ date: '2027-05-12', title: 'next' }),
-    ]);
+      await pollAlerts('2027-05-11T17:30', [
+        createAlertFixture({ date: '2027-05-12', title: 'next' }),
+      ]);
 
-    expect(listDisplayedTitles(device)).toEqual(['next']);
-  });
+      expect(listDisplayedTitles(device)).toEqual(['next']);
+    }
+  );
 
-  it('shows frost that is first seen at 02:00 in its own night', async () => {
-    await pollAlerts('2027-05-12T02:00', [createAlertFixture({ date: '2027-05-12' })]);
+  it('shows frost that is first seen at 04:59 in its own night', async () => {
+    await pollAlerts('2027-05-12T04:59', [createAlertFixture({ date: '2027-05-12' })]);
 
     expect(listDisplayedTitles(device)).toEqual(['frost']);
   });
@@ -212,5 +217,22 @@ describe('background task', () => {
 
     expect(device.backgroundTask.isRegistered).toBe(false);
     expect(device.notifications).toMatchObject({ displayed: [], scheduledById: new Map() });
+  });
+
+  it('is not restored by a check that starts while all data is being deleted', async () => {
+    serveBulletin(device, createFrostBulletinFixture(['2027-05-14']));
+    const services = await runBackgroundCheck(device);
+    let check;
+    device.keyValueStorage.removeItem.mockImplementation(async key => {
+      if (key === 'rugiada.profile') check = services.alerts.checkAlerts();
+      // A native storage call resolves in a later task.
+      await setImmediate();
+    });
+
+    await services.deleteLocalData();
+    await check;
+
+    expect(device.backgroundTask.isRegistered).toBe(false);
+    expect(device.notifications.scheduledById.size).toBe(0);
   });
 });

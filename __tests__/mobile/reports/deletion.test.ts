@@ -177,6 +177,14 @@ describe('deleteLocalData', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
+  it("clears the photo picker's cache", async () => {
+    const { deleteLocalData, device } = await startReportService();
+
+    await deleteLocalData();
+
+    expect(device.photos.clearPickerCache).toHaveBeenCalled();
+  });
+
   it('gives the next report a new install id', async () => {
     const { deleteLocalData, reports, server } = await startReportService();
     await submitReport(reports);

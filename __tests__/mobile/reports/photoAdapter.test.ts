@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -61,6 +61,16 @@ describe('photoAdapter', () => {
     await photoAdapter.pickPhoto('gallery');
 
     expect(pickedFile.exists).toBe(false);
+  });
+
+  it('deletes an original that an interrupted pick left in the cache', () => {
+    const directory = new Directory(Paths.cache, 'ImagePicker');
+    directory.create();
+    const originalFile = createFile(directory, 'original.jpg');
+
+    photoAdapter.clearPickerCache();
+
+    expect(originalFile.exists).toBe(false);
   });
 
   it('keeps a picked file that is outside the cache', async () => {

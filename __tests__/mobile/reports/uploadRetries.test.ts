@@ -1,3 +1,5 @@
+import { createServices } from '@/services/createServices';
+
 import {
   advanceMinutes,
   flushRequests,
@@ -95,6 +97,27 @@ describe('backoff', () => {
     await submitReport(reports);
 
     expect(listStoredReports(reports)).toMatchObject([{ status: 'sent' }, { status: 'queued' }]);
+  });
+});
+
+describe('background task', () => {
+  it('sends a report that was written offline, although the alert check fails', async () => {
+    const { device, reports, server } = await startReportService({ isOnline: false });
+    await submitReport(reports);
+    device.network.setOnline(true);
+    device.server.onGet('/alerts').networkError();
+
+    await expect(createServices(device).runBackgroundTask()).rejects.toThrow('Network Error');
+
+    expect(server.listReports()).toMatchObject([{ category: 'hail_damage' }]);
+  });
+
+  it('leaves the 5th attempt for the next app open', async () => {
+    const { device, server } = await exhaustBackoff();
+
+    await createServices(device).runBackgroundTask();
+
+    expect(server.uploads).toHaveLength(4);
   });
 });
 

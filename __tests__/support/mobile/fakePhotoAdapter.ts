@@ -16,5 +16,6 @@ export function createFakePhotoAdapter() {
     appendPhoto: async (form, partName, uri) => form.append(partName, uri),
     listFileNames: () => [...fileNames],
     deletePhoto: fileName => void fileNames.delete(fileName),
+    clearPickerCache: jest.fn(),
   };
 }

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { createResizedJpeg, launchPicker, type PhotoAdapter } from '@/device/photos';
 
 const KEY_PREFIX = 'rugiada.browserPhoto.';
@@ -32,4 +34,5 @@ export const browserPhotoAdapter: PhotoAdapter = {
   appendPhoto: async (form, partName, uri) => form.append(partName, await fetchBlob(uri)),
   listFileNames: () => Object.keys(localStorage).filter(key => key.startsWith(KEY_PREFIX)),
   deletePhoto: key => localStorage.removeItem(key),
+  clearPickerCache: noop,
 };

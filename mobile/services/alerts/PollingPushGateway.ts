@@ -4,14 +4,10 @@ import { findCachedBulletin } from '../bulletin.service';
 import type { MessageHandler, PushGateway, PushGatewayDependencies } from './alertAdapters';
 import { type AlertRecord, createAlertRecord, isDuplicateRecord } from './alertRecord';
 import { isFrostType } from './alertTypes';
-import { getNightDate } from './nightHours';
+import { canPrepareForNight } from './nightHours';
 
-/**
- * Frost gets one notification in 24 h, so it is emitted only for the night that the user can
- * prepare for now. A night that is ending, or a later one, would suppress that notification.
- */
-function isFrostOfOtherNight({ alert, time }: AlertRecord): boolean {
-  return isFrostType(alert.type) && alert.date !== getNightDate(new Date(time));
+function isDue({ alert, time }: AlertRecord): boolean {
+  return !isFrostType(alert.type) || canPrepareForNight(alert.date, new Date(time));
 }
 
 /** Turns `GET /alerts` into messages. It emits an alert at every poll until it has been shown. */
@@ -60,6 +56,6 @@ export class PollingPushGateway implements PushGateway {
     const wasShown = this.dependencies
       .listShownNotifications()
       .some(shownRecord => isDuplicateRecord(record, shownRecord));
-    return !wasShown && !isFrostOfOtherNight(record);
+    return !wasShown && isDue(record);
   }
 }

@@ -23,11 +23,11 @@ export interface AlertService extends PermissionService {
   setNotificationPreference(preference: NotificationPreference): Promise<void>;
   /** Updates the frost schedule from the cached bulletin, then polls. Rejects if the poll fails. */
   checkAlerts(): Promise<void>;
-  /** Does what a mounted app would: loads storage, updates the bulletin and checks alerts. */
+  /** Updates the bulletin, as the open app does by itself, and then checks alerts. */
   runBackgroundCheck(): Promise<void>;
   /** Marks a tapped notification as read and returns its alert, or undefined if called again. */
   openNotification(notificationId: string): Promise<Alert | undefined>;
-  /** Removes the notifications and the background task, and discards a check in progress. */
+  /** Removes the notifications, the background task and the profile. */
   reset(): Promise<void>;
 }
 
@@ -68,15 +68,14 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
 
   // The background task and the open app can share one JavaScript runtime, and so this service.
   const mutex = new Mutex();
-  let isReset = false;
 
-  /** Skips `operation` before Setup, and from `reset` until the next check. */
+  /** Skips `operation` while there is no profile: before Setup and after `reset`. */
   function runExclusive<Result>(
     operation: (farm: FarmProfile) => Promise<Result>
   ): Promise<Result | undefined> {
     return mutex.runExclusive(async () => {
       const farm = profile.getValue();
-      if (!farm || isReset) return undefined;
+      if (!farm) return undefined;
       // A full disk must not prevent a notification.
       await notifier.recordDueNotifications().catch(console.warn);
       return operation(farm);
@@ -95,7 +94,6 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
   }
 
   async function checkAlerts(): Promise<void> {
-    isReset = false;
     await runStep('configure channels', permissions.configureChannels);
     await runStep('register background task', registerBackgroundTask);
     await runStep('update frost schedule', delivery.updateFrostSchedule);
@@ -104,7 +102,6 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
   }
 
   async function runBackgroundCheck(): Promise<void> {
-    await storage.loadAll();
     const farm = profile.getValue();
     if (!farm) return;
     try {
@@ -122,11 +119,12 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     await runExclusive(delivery.updateFrostSchedule);
   }
 
-  async function reset(): Promise<void> {
-    isReset = true;
-    await mutex.runExclusive(() =>
-      Promise.all([notifications.removeAll(), backgroundTask.unregister()])
-    );
+  function reset(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      await Promise.all([notifications.removeAll(), backgroundTask.unregister()]);
+      // Under the same lock, so that a waiting check cannot restore what was removed.
+      await profile.clear();
+    });
   }
 
   gateway.onMessage(alert =>

@@ -49,9 +49,9 @@ export function createDeliveryService({
   function listSchedulableAlerts(farm: FarmProfile): Alert[] {
     const bulletin = findCachedBulletin(bulletins.cache.getValue(), farm);
     if (!bulletin) return [];
-    return listFrostAlerts(bulletin, localization)
+    return listFrostAlerts(bulletin, farm, localization)
       .filter(alert => isRelevantAlert(alert, farm, notificationPreferences.getValue()))
-      .map(alert => appendNextFrostNight(alert, bulletin, localization));
+      .map(alert => appendNextFrostNight(alert, bulletin, farm, localization));
   }
 
   async function updateFrostSchedule(farm: FarmProfile): Promise<void> {
@@ -68,7 +68,7 @@ export function createDeliveryService({
   async function deliverAlert(alert: Alert, farm: FarmProfile): Promise<void> {
     if (!isRelevantAlert(alert, farm, notificationPreferences.getValue())) return;
     const bulletin = findCachedBulletin(bulletins.cache.getValue(), farm);
-    const completeAlert = appendNextFrostNight(alert, bulletin, localization);
+    const completeAlert = appendNextFrostNight(alert, bulletin, farm, localization);
     const record = createAlertRecord(completeAlert, farm, clock.getCurrentTime());
     try {
       if (await canNotify(farm)) await notifier.showNotification(record);

@@ -8,7 +8,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { type AlertRecord, createAlertRecord } from './alertRecord';
 import { isFrostType } from './alertTypes';
-import { getNightDate } from './nightHours';
+import { canPrepareForNight } from './nightHours';
 import { isWithinLimits, SUPPRESSION_DAYS } from './notificationRules';
 
 /** Leaves daylight in which to cover plants. */
@@ -30,7 +30,7 @@ function listCandidateTimes(nightDate: string, notifications: AlertRecord[]): Da
     .filter(({ alert }) => isFrostType(alert.type))
     .map(({ time }) => addMilliseconds(time, SUPPRESSION_DAYS * millisecondsInDay));
   return [preferredTime, midnight, ...suppressionEndTimes]
-    .filter(time => time >= preferredTime && getNightDate(time) === nightDate)
+    .filter(time => time >= preferredTime && canPrepareForNight(nightDate, time))
     .sort(compareAsc);
 }
 

@@ -136,6 +136,7 @@ export function createReportService(dependencies: ReportServiceDependencies): Re
       await store.state.clear();
       queue.cancelRequests();
       photos.listFileNames().forEach(photos.deletePhoto);
+      photos.clearPickerCache();
     },
   };
 }
