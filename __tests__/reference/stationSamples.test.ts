@@ -7,6 +7,7 @@ import { getReferenceDataPath } from '../support/referenceData';
 import { setUpTestStation } from '../support/stationFixtures';
 
 const WEATHERLINK_SAMPLE = 'davis_weatherlink_com_latin1.csv';
+const DISCONNECTED_SENSORS_SAMPLE = 'wunderground_missing_values.txt';
 
 /** File, end of the hour in UTC, then °C, %, wind and gust in km/h, and the day's rain in mm. */
 const UPLOAD_SAMPLES = [
@@ -15,7 +16,6 @@ const UPLOAD_SAMPLES = [
   ['ecowitt_gw3000_piezo_only.txt', '2025-06-20T16:00Z', [24.4, 37, 9, 19.44], 0],
   ['ecowitt_leaf_wetness.txt', '2024-01-26T17:00Z', [17.3, 93, 0.72, 1.8], 0],
   ['wunderground_dateutc_now.txt', '2026-07-01T11:00Z', [31.9, 54, 0, 14.76], 0],
-  ['wunderground_missing_values.txt', '2016-05-10T03:00Z', [null, null, null, null], 0],
   ['wunderground_unpadded_date.txt', '2016-01-04T22:00Z', [6.28, 98, 0, 0], 1.02],
 ];
 
@@ -31,10 +31,13 @@ async function sendSample(fileName) {
 it('has an expected result for every station sample', async () => {
   const fileNames = await readdir(getReferenceDataPath('station-samples'));
 
-  expect(fileNames.toSorted()).toEqual([
-    WEATHERLINK_SAMPLE,
-    ...UPLOAD_SAMPLES.map(([name]) => name),
-  ]);
+  expect(fileNames.toSorted()).toEqual(
+    [
+      WEATHERLINK_SAMPLE,
+      DISCONNECTED_SENSORS_SAMPLE,
+      ...UPLOAD_SAMPLES.map(([name]) => name),
+    ].toSorted()
+  );
 });
 
 it.each(UPLOAD_SAMPLES)('stores %s', async (fileName, time, expectedValues, expectedRainMm) => {
@@ -53,6 +56,13 @@ it.each(UPLOAD_SAMPLES)('stores %s', async (fileName, time, expectedValues, expe
     precipitationMm: expect.any(Number),
   });
   expect(sumBy(hours, hour => hour.precipitationMm)).toBeCloseTo(expectedRainMm, 1);
+});
+
+it('accepts the upload of a console without outdoor sensors and stores no hour', async () => {
+  const response = await sendSample(DISCONNECTED_SENSORS_SAMPLE);
+
+  expect(response.body).toBe('success');
+  expect(await station.listHours()).toEqual([]);
 });
 
 it('reads the weatherlink.com export', async () => {

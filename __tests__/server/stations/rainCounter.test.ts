@@ -59,6 +59,24 @@ describe('one gauge', () => {
     expect(await getRainMmByUtcHour()).toEqual({ 14: 12.7 });
   });
 
+  it('counts the rain once when the counter drops to zero and is restored', async () => {
+    await sendCounters({ '13:35': 0, '13:40': 0.5, '13:45': 0, '13:50': 0, '13:55': 0.5 });
+
+    expect(await getRainMmByUtcHour()).toEqual({ 14: 12.7 });
+  });
+
+  it('counts equal amounts before and after the midnight reset', async () => {
+    await sendCounters({ '21:50': 0, '21:55': 0.1, '22:01': 0, '22:06': 0.1 });
+
+    expect(await getRainMmByUtcHour()).toEqual({ 22: 2.54, 23: 2.54 });
+  });
+
+  it('does not read a small downward correction as a reset', async () => {
+    await sendCounters({ '13:45': 0, '13:50': 0.5, '13:55': 0.49 });
+
+    expect(await getRainMmByUtcHour()).toEqual({ 14: 12.7 });
+  });
+
   it('reads a piezo-only gauge', async () => {
     await sendUploads({ '13:00': 'drain_piezo=0', '14:00': 'drain_piezo=0.5' });
 

@@ -52,6 +52,20 @@ describe('protocols', () => {
     expect(await station.listHours()).toMatchObject([{ precipitationMm: null }]);
   });
 
+  it('stores no dry hour for a console that has lost its outdoor sensors', async () => {
+    await station.sendWundergroundUpload(
+      `PASSWORD=${station.token}&tempf=-9999&humidity=-9999&windspeedmph=-9999&dailyrainin=0.00`
+    );
+
+    expect(await station.listHours()).toEqual([]);
+  });
+
+  it('logs the cause for a value with a decimal comma', async () => {
+    await station.sendEcowittUpload('tempf=31,5');
+
+    expect(station.logLines.join('')).toContain('tempf must be a number with a decimal point');
+  });
+
   it('keeps the strongest gust of several uploads in one minute', async () => {
     await station.sendEcowittUpload('dateutc=2027-05-11+08:59:10&windgustmph=40');
     await station.sendEcowittUpload('dateutc=2027-05-11+08:59:26&windgustmph=5');

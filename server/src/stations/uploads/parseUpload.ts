@@ -46,6 +46,14 @@ export function parseUploadTimeMs(fields: UploadFields, currentTime: Date): numb
     : undefined;
 }
 
+/** A console that has lost its outdoor sensors marks them as missing, but still sends 0 for rain. */
+function isRainCounterDisconnected(fields: UploadFields): boolean {
+  const outdoorTexts = [fields.tempf, fields.humidity, fields.windspeedmph];
+  return (
+    Number(fields.dailyrainin) === 0 && outdoorTexts.every(text => Number(text) === MISSING_VALUE)
+  );
+}
+
 /** Converts the sensor fields to metric values. `rejections` describes each invalid field. */
 export function parseUploadValues(fields: UploadFields): {
   values: Omit<StationUpload, 'timeMs'>;
@@ -62,7 +70,9 @@ export function parseUploadValues(fields: UploadFields): {
       return null;
     }
     const value = convert(Number(text));
-    const error = findRangeError(quantity, value);
+    const error = Number.isNaN(value)
+      ? 'must be a number with a decimal point'
+      : findRangeError(quantity, value);
     if (error) {
       rejections.push(`${name} ${error}`);
     }
@@ -73,7 +83,9 @@ export function parseUploadValues(fields: UploadFields): {
     relativeHumidityPct: parseField('humidity', 'relativeHumidityPct', identity),
     windSpeedKmh: parseField('windspeedmph', 'windSpeedKmh', convertMphToKmh),
     windGustKmh: parseField('windgustmph', 'windGustKmh', convertMphToKmh),
-    dailyRainMm: parseField('dailyrainin', 'dailyRainMm', convertInchesToMm),
+    dailyRainMm: isRainCounterDisconnected(fields)
+      ? null
+      : parseField('dailyrainin', 'dailyRainMm', convertInchesToMm),
     piezoDailyRainMm: parseField('drain_piezo', 'dailyRainMm', convertInchesToMm),
   };
   return { values, rejections };

@@ -13,30 +13,68 @@ export interface RainInterval {
   rainMm: number;
 }
 
+interface CounterSample {
+  timeMs: number;
+  counterMm: number;
+}
+
 const GAUGES = ['dailyRainMm', 'piezoDailyRainMm'] as const;
 
-function calculateGaugeIntervals(
+/** A counter that keeps this share of its value was corrected downward, not reset. */
+const MIN_CORRECTED_COUNTER_RATIO = 0.9;
+
+/**
+ * Lists a gauge's counter values. Zeros between two equal values of one day are left out: a console
+ * that restarts can send 0 until it has restored its counter.
+ */
+function listCounterSamples(
   uploads: StationUpload[],
   gauge: (typeof GAUGES)[number],
   dayStartMs: number
-): RainInterval[] {
-  const intervals: RainInterval[] = [];
-  let previous = { timeMs: dayStartMs, counterMm: 0 };
+): CounterSample[] {
+  const samples: CounterSample[] = [];
   for (const { timeMs, [gauge]: counterMm } of uploads) {
     if (counterMm === null) {
       continue;
     }
-    // Well after midnight, a counter can have been reset and already exceed yesterday's total.
-    const isResetOverdue = previous.timeMs <= dayStartMs && timeMs > dayStartMs + MAX_CLOCK_SKEW_MS;
-    const changeMm = counterMm - previous.counterMm;
-    const isReset = changeMm < 0 || (changeMm > 0 && isResetOverdue);
-    if (timeMs > dayStartMs) {
-      const startMs = Math.max(previous.timeMs, dayStartMs);
-      intervals.push({ startMs, endMs: timeMs, rainMm: isReset ? counterMm : changeMm });
+    if (counterMm > 0) {
+      const wetIndex = samples.findLastIndex(sample => sample.counterMm > 0);
+      const wetSample = samples[wetIndex];
+      if (wetSample?.counterMm === counterMm && wetSample.timeMs > dayStartMs + MAX_CLOCK_SKEW_MS) {
+        samples.splice(wetIndex + 1);
+      }
     }
-    previous = { timeMs, counterMm };
+    samples.push({ timeMs, counterMm });
   }
-  return intervals;
+  return samples;
+}
+
+function isCounterReset(
+  previous: CounterSample,
+  current: CounterSample,
+  dayStartMs: number
+): boolean {
+  // Well after midnight, a counter can have been reset and already exceed yesterday's total.
+  const isResetOverdue =
+    previous.timeMs <= dayStartMs && current.timeMs > dayStartMs + MAX_CLOCK_SKEW_MS;
+  return isResetOverdue
+    ? current.counterMm !== previous.counterMm
+    : current.counterMm < previous.counterMm * MIN_CORRECTED_COUNTER_RATIO;
+}
+
+function calculateGaugeIntervals(samples: CounterSample[], dayStartMs: number): RainInterval[] {
+  return samples.flatMap((sample, index) => {
+    if (sample.timeMs <= dayStartMs) {
+      return [];
+    }
+    const previous = samples[index - 1] ?? { timeMs: dayStartMs, counterMm: 0 };
+    const baselineMm = isCounterReset(previous, sample, dayStartMs) ? 0 : previous.counterMm;
+    return {
+      startMs: Math.max(previous.timeMs, dayStartMs),
+      endMs: sample.timeMs,
+      rainMm: Math.max(sample.counterMm - baselineMm, 0),
+    };
+  });
 }
 
 /**
@@ -48,7 +86,7 @@ export function calculateRainIntervals(
   dayStartMs: number
 ): RainInterval[] {
   const gaugeIntervals = GAUGES.map(gauge =>
-    calculateGaugeIntervals(uploads, gauge, dayStartMs)
+    calculateGaugeIntervals(listCounterSamples(uploads, gauge, dayStartMs), dayStartMs)
   ).filter(intervals => intervals.length > 0);
   return maxBy(gaugeIntervals, intervals => sumBy(intervals, ({ rainMm }) => rainMm)) ?? [];
 }
