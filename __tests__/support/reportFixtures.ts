@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
+import { createReportForm } from './reportForm';
 import { createTestApp } from './testApp';
 import { setUpTestClock } from './testClock';
 import { setUpTestDatabase } from './testDatabase';
@@ -67,12 +68,8 @@ export function setUpReportApp(environment = {}) {
     app: undefined,
     clock: setUpTestClock(CURRENT_TIME),
     postReport: payload => context.app.inject({ method: 'POST', url: '/reports', payload }),
-    postReportWithPhoto: (submission, photo) => {
-      const form = new FormData();
-      form.append('report', JSON.stringify(submission));
-      form.append('photo', new Blob([photo], { type: 'image/jpeg' }), 'photo.jpg');
-      return context.postReport(form);
-    },
+    postReportWithPhoto: (submission, photo) =>
+      context.postReport(createReportForm(submission, photo)),
     deleteReport: serverId => context.app.inject({ method: 'DELETE', url: `/reports/${serverId}` }),
     getNearbyReports: (query = 'lat=41.25&lon=14.6') =>
       context.app.inject(`/reports/nearby?${query}`),

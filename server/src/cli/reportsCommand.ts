@@ -58,7 +58,7 @@ function formatSummary(rows: SummaryRow[]): string {
 
 function createSummarizeCommand(): Command {
   return createPeriodCommand('summarize')
-    .description('count reports by week and municipality')
+    .description('Count reports by week and municipality')
     .option('--json', 'print JSON instead of a table')
     .action((options: ReportPeriod & { json?: boolean }) =>
       runWithDependencies(async ({ database }) => {
@@ -70,7 +70,7 @@ function createSummarizeCommand(): Command {
 
 function createExportCommand(): Command {
   return createPeriodCommand('export')
-    .description('write reports.csv and the photos to a directory')
+    .description('Write reports.csv and the photos to a directory')
     .argument('<output-directory>', 'a new or empty directory')
     .action((outputDirectory: string, period: ReportPeriod) =>
       runWithDependencies(async ({ database }) => {
@@ -88,7 +88,7 @@ function appendReportId(text: string, previousIds: string[] = []): string[] {
 
 function createDeleteCommand(): Command {
   return new Command('delete')
-    .description('delete reports with their notes and photos')
+    .description('Delete reports with their notes and photos')
     .argument('<ids...>', 'ids from an export or from GET /reports/nearby', appendReportId)
     .action((publicIds: string[]) =>
       runWithDependencies(async ({ database }) => {
@@ -100,7 +100,7 @@ function createDeleteCommand(): Command {
 
 export function createReportsCommand(): Command {
   return new Command('reports')
-    .description('summarize, export and delete field reports')
+    .description('Summarize, export and delete field reports')
     .addCommand(createSummarizeCommand())
     .addCommand(createExportCommand())
     .addCommand(createDeleteCommand());

@@ -10,6 +10,9 @@ import type { Database } from '../database/connection';
 const EARTH_RADIUS_KM = 6378.137;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Stored positions are rounded to two decimals. */
+const STEPS_PER_DEGREE = 100;
+
 export interface ReportArea {
   center: Position;
   radiusKm: number;
@@ -17,9 +20,9 @@ export interface ReportArea {
 }
 
 function listRoundedLatitudes(minLat: number, maxLat: number): number[] {
-  return range(Math.ceil(minLat * 100), Math.floor(maxLat * 100) + 1).map(
-    hundredths => hundredths / 100
-  );
+  const minStep = Math.ceil(minLat * STEPS_PER_DEGREE);
+  const maxStep = Math.floor(maxLat * STEPS_PER_DEGREE);
+  return range(minStep, maxStep + 1).map(step => step / STEPS_PER_DEGREE);
 }
 
 /** The spherical law of cosines, with the radius as a central angle. */
