@@ -20,7 +20,12 @@ import {
   MAX_DISTANCE_KM,
   MAX_ELEVATION_DIFFERENCE_M,
 } from '../stations/servedCells';
-import { addStation, listStations, removeStation } from '../stations/stationRepository';
+import {
+  addStation,
+  listStations,
+  removeStation,
+  rotateStationToken,
+} from '../stations/stationRepository';
 import type { DateOrder } from '../stations/timestamps';
 import { ECOWITT_PATH_PREFIX, WUNDERGROUND_PATH } from '../stations/uploads/paths';
 import { isInFuture } from '../stations/validation';
@@ -50,6 +55,13 @@ const parseStationId = createArgumentParser(
     .transform(Number)
 );
 
+function formatTokenInstructions(stationId: number, token: string): string {
+  return `Token: ${token}
+The token is shown only once. Enter it in the station's custom server settings:
+  Ecowitt protocol: path ${ECOWITT_PATH_PREFIX}${token}
+  Weather Underground protocol: path ${WUNDERGROUND_PATH}? with ID ${stationId} and the token as the key`;
+}
+
 function runAdd({ name, lat, lon, elevation }: AddOptions): Promise<void> {
   return runWithDependencies(async ({ database }) => {
     const site = { lat, lon, elevationM: elevation };
@@ -57,12 +69,8 @@ function runAdd({ name, lat, lon, elevation }: AddOptions): Promise<void> {
     const cellIds =
       listServedCellIds(site).join(', ') ||
       `none is within ${MAX_DISTANCE_KM} km and ${MAX_ELEVATION_DIFFERENCE_M} m of elevation`;
-    console.log(`Station id: ${id}
-District cells served: ${cellIds}
-Token: ${token}
-The token is shown only once. Enter it in the station's custom server settings:
-  Ecowitt protocol: path ${ECOWITT_PATH_PREFIX}${token}
-  Weather Underground protocol: path ${WUNDERGROUND_PATH}? with ID ${id} and the token as the key`);
+    console.log(`Station id: ${id}\nDistrict cells served: ${cellIds}`);
+    console.log(formatTokenInstructions(id, token));
   });
 }
 
@@ -83,6 +91,14 @@ function runList(): Promise<void> {
       ]);
     }
     console.log(table.length > 0 ? table.toString() : 'No stations. Run `stations add` first.');
+  });
+}
+
+function runRotateToken(stationId: number): Promise<void> {
+  return runWithDependencies(async ({ database }) => {
+    const token = await rotateStationToken(database, stationId);
+    console.log(`The previous token of station ${stationId} is no longer valid.`);
+    console.log(formatTokenInstructions(stationId, token));
   });
 }
 
@@ -129,6 +145,11 @@ export function createStationsCommand(): Command {
     .command('list')
     .description('List the stations with their last reading and the cells that they serve')
     .action(runList);
+  command
+    .command('rotate-token')
+    .description('Replace the upload token of a station and keep its readings')
+    .argument('<id>', 'station id', parseStationId)
+    .action(runRotateToken);
   command
     .command('remove')
     .description('Delete a station, its token and its readings')

@@ -24,6 +24,10 @@ class UnknownStationError extends UsageError {
   }
 }
 
+function generateToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('hex');
+}
+
 /** A token is 128 random bits, so it needs neither a salt nor a slow hash. */
 function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -33,13 +37,25 @@ export async function addStation(
   database: Database,
   station: StationSite & { name: string }
 ): Promise<{ id: number; token: string }> {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
+  const token = generateToken();
   const { id } = await database
     .insertInto('stations')
     .values({ ...station, tokenHash: hashToken(token) })
     .returning('id')
     .executeTakeFirstOrThrow();
   return { id, token };
+}
+
+/** Returns a new token and invalidates the previous one. The station keeps its readings. */
+export async function rotateStationToken(database: Database, stationId: number): Promise<string> {
+  const token = generateToken();
+  await database
+    .updateTable('stations')
+    .set({ tokenHash: hashToken(token) })
+    .where('id', '=', stationId)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new UnknownStationError(stationId));
+  return token;
 }
 
 export function listStations(database: Database): Promise<Station[]> {
@@ -64,13 +80,11 @@ export async function findStationIdByToken(
 
 /** Deletes the station with its readings. */
 export async function removeStation(database: Database, stationId: number): Promise<void> {
-  const { numDeletedRows } = await database
+  await database
     .deleteFrom('stations')
     .where('id', '=', stationId)
-    .executeTakeFirst();
-  if (!numDeletedRows) {
-    throw new UnknownStationError(stationId);
-  }
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new UnknownStationError(stationId));
 }
 
 /** The update locks the station's row, which serializes the transactions that write its hours. */
@@ -79,12 +93,10 @@ export async function advanceLastReadingTime(
   stationId: number,
   timeMs: number
 ): Promise<void> {
-  const { numUpdatedRows } = await transaction
+  await transaction
     .updateTable('stations')
     .set({ lastReadingAt: sql`greatest(last_reading_at, ${new Date(timeMs)})` })
     .where('id', '=', stationId)
-    .executeTakeFirst();
-  if (!numUpdatedRows) {
-    throw new UnknownStationError(stationId);
-  }
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new UnknownStationError(stationId));
 }
