@@ -15,7 +15,7 @@ export const STATION_SITE = { name: 'Vigna', lat: 41.13, lon: 14.78, elevationM:
 export const STATION_CELL = { id: '4110_1475', elevationM: 150 };
 
 export function parseCsvLines(lines, options = {}) {
-  return parseWeatherCsv(Buffer.from(lines.join('\n')), options);
+  return parseWeatherCsv(lines.join('\n'), options);
 }
 
 /** Returns consecutive hours, each with the values that `getValues` returns for its index. */

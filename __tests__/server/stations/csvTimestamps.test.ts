@@ -34,6 +34,12 @@ describe('notations', () => {
     expect(listUtcTimes('time_utc', ['2026-07-15 14:00'])).toEqual(['2026-07-15T14:00']);
   });
 
+  it('reads a time as UTC when the row of units says so', () => {
+    const { stationHours } = parseCsvLines(['Data;Ora;Pioggia', ';UTC;mm', '15/07/2026;14:00;1']);
+
+    expect(stationHours).toMatchObject([{ timeMs: Date.parse('2026-07-15T14:00Z') }]);
+  });
+
   it.each([
     '15/07/2026',
     '15/07/2026 25:00',
@@ -68,6 +74,12 @@ describe('date order', () => {
   it('is not guessed for an ambiguous file', () => {
     expect(() => parseTimestamps('Date & Time', ['03/04/26 12:00'])).toThrow(
       '"03/04/26 12:00" on line 2; pass --date-order dmy or --date-order mdy'
+    );
+  });
+
+  it('cannot change within a file', () => {
+    expect(() => parseTimestamps('Date & Time', ['13/04/26 12:00', '04/14/26 12:00'])).toThrow(
+      'date "04/14/26 12:00" on line 3 is not in dmy order'
     );
   });
 

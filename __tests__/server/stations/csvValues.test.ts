@@ -1,3 +1,5 @@
+import { formatImportSummary } from '@rugiada/server/stations/csv/formatting';
+
 import { createSeriesLines, parseCsvLines } from '../../support/stationFixtures';
 
 function parseQuarterHours(label, values) {
@@ -83,6 +85,20 @@ describe('rejected values', () => {
       { lineNumber: 6 },
     ]);
   });
+
+  it('counts the line breaks of a quoted note in line numbers', () => {
+    const lines = ['Data;Pioggia;Note', '20/04/2026 10:00;1;"grandine', 'e vento"', 'Totale;1'];
+
+    expect(parseCsvLines(lines).rejections).toMatchObject([{ lineNumber: 4 }]);
+  });
+
+  it('lists the first 1,000 rejections and counts the rest', () => {
+    const weatherCsv = parseQuarterHours('temperature_c', [10, ...new Array(1_003).fill(-42)]);
+
+    expect(formatImportSummary(weatherCsv)).toMatch(
+      /^line 1002: .*\nfurther rejections not listed: 3$/m
+    );
+  });
 });
 
 describe('refused files', () => {
@@ -102,12 +118,24 @@ describe('refused files', () => {
     expect(() => parseRain([0, 2, 14, 14, 14, 14, 0, 0], 60)).toThrow('rain column is cumulative');
   });
 
+  it('refuses a rain counter that resets in the morning', () => {
+    const rainMm = [0, 2, ...new Array(14).fill(14), 0];
+
+    expect(() => parseRain(rainMm, 60)).toThrow('rain column is cumulative');
+  });
+
   it('does not mistake steady rain for a cumulative column', () => {
     expect(parseRain([1, 2, 2, 2, 2, 0], 60).stationHours).toHaveLength(6);
   });
 
   it('refuses a quote that is never closed', () => {
-    expect(() => parseRain([1, '"2', 3], 60)).toThrow('invalid CSV: Quote Not Closed');
+    expect(() => parseRain([1, '"2', 3], 60)).toThrow(
+      'invalid CSV on line 3: Quoted field unterminated'
+    );
+  });
+
+  it('refuses a stray quote that would absorb the next rows', () => {
+    expect(() => parseRain(['"1" mm', 14, '"3"'], 60)).toThrow('invalid CSV on line 2');
   });
 
   it('refuses a file without rows', () => {

@@ -44,7 +44,7 @@ function isHourValid({ timeMs, temperatureC, precipitationMm }, index, hours) {
 
 it('returns valid ascending hours or a UsageError for a corrupted CSV file', () => {
   const property = fc.property(generateCorruptedText(VALID_CSV), text => {
-    const [error, result] = attempt(() => parseWeatherCsv(Buffer.from(text)));
+    const [error, result] = attempt(() => parseWeatherCsv(text));
 
     return result ? result.stationHours.every(isHourValid) : error instanceof UsageError;
   });
@@ -54,7 +54,7 @@ it('returns valid ascending hours or a UsageError for a corrupted CSV file', () 
 
 it('throws a UsageError for arbitrary bytes', () => {
   const property = fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), bytes => {
-    expect(() => parseWeatherCsv(Buffer.from(bytes))).toThrow(UsageError);
+    expect(() => parseWeatherCsv(Buffer.from(bytes).toString())).toThrow(UsageError);
   });
 
   fc.assert(property, RUN_OPTIONS);

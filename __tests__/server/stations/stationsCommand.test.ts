@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { readHourlyWeatherFile } from '@rugiada/server/stations/csv/readHourlyWeatherFile';
-import { listStations } from '@rugiada/server/stations/stationRepository';
+import { listStations, rotateStationToken } from '@rugiada/server/stations/stationRepository';
 
 import { runCli } from '../../support/runCli';
 import { setUpTestStation } from '../../support/stationFixtures';
@@ -14,6 +14,8 @@ const CSV_LINES = [
   '20/04/2024;10:00;12,5;0',
   '20/04/2024;11:00;-42;1,4',
 ];
+
+const ACCENTED_CSV = 'Data;Temperatura (°F);Umidità\n20/04/2024 10:00;41;80';
 
 const station = setUpTestStation('2024-04-21T10:00:00Z');
 let filePath;
@@ -55,6 +57,30 @@ describe('stations list', () => {
     const { stdout } = await runStationsCommand('list');
 
     expect(stdout).toMatch(/Vigna.*2024-04-20T09:00:00.*4110_1475/s);
+  });
+});
+
+describe('stations rotate-token', () => {
+  it('replaces the token that the upload routes accept', async () => {
+    const { stdout } = await runStationsCommand('rotate-token', String(station.id));
+
+    const [, token] = stdout.match(/^Token: (\w+)$/m);
+    expect((await station.sendEcowittUpload('tempf=50', token)).statusCode).toBe(200);
+    expect((await station.sendEcowittUpload('tempf=50', station.token)).statusCode).toBe(401);
+  });
+
+  it('keeps the readings', async () => {
+    await station.importLines(CSV_LINES);
+
+    await rotateStationToken(station.storage.database, station.id);
+
+    expect(await station.listHours()).toHaveLength(2);
+  });
+
+  it('fails for an unknown station', async () => {
+    await expect(rotateStationToken(station.storage.database, 99)).rejects.toThrow(
+      'station 99 does not exist'
+    );
   });
 });
 
@@ -112,6 +138,23 @@ Imported into station 1.
 });
 
 describe('readHourlyWeatherFile', () => {
+  it.each([
+    ['UTF-8', Buffer.from(`\uFEFF${ACCENTED_CSV}`)],
+    ['Latin-1', Buffer.from(ACCENTED_CSV, 'latin1')],
+  ])('reads %s', async (_encoding, content) => {
+    await writeFile(filePath, content);
+
+    const { hours } = await readHourlyWeatherFile(filePath);
+
+    expect(hours).toMatchObject([{ temperatureC: 5, relativeHumidityPct: 80 }]);
+  });
+
+  it('tells the operator to save a workbook as CSV', async () => {
+    await writeFile(filePath, 'PK\x03\x04\x14\x00');
+
+    await expect(readHourlyWeatherFile(filePath)).rejects.toThrow('save it as CSV');
+  });
+
   it('refuses a file over 100 MB', async () => {
     await truncate(filePath, 100_000_001);
 

@@ -1,5 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { clamp, countBy, identity, maxBy, mean, sum } from 'es-toolkit';
+import { clamp, countBy, maxBy, mean, sum } from 'es-toolkit';
 
 import {
   createEmptyStationHour,
@@ -40,8 +40,9 @@ export function findReadingInterval(readings: Timestamped[]): {
   intervalMinutes: number;
   occurrenceCount: number;
 } {
-  const gapsMinutes = listGapsMs(readings).map(gapMs => Math.round(gapMs / millisecondsInMinute));
-  const gapCounts = Object.entries(countBy(gapsMinutes, identity<number>));
+  const gapCounts = Object.entries(
+    countBy(listGapsMs(readings), gapMs => Math.round(gapMs / millisecondsInMinute))
+  );
   const [minutes, occurrenceCount] = maxBy(gapCounts, ([, count]) => count) ?? [0, 0];
   return { intervalMinutes: Number(minutes), occurrenceCount };
 }
@@ -85,14 +86,15 @@ function aggregateHour(timeMs: number, readings: StationReading[], maxGapMs: num
 /** Aggregates ascending readings into ascending hours. Hours without a valid value are omitted. */
 export function aggregateReadings(readings: StationReading[]): StationHour[] {
   const maxGapMs = calculateMaxGapMs(readings);
-  const readingsByHour = new Map<number, StationReading[]>();
-  for (const reading of readings) {
-    const hourEndMs = getHourEndMs(reading.timeMs);
-    const hourReadings = readingsByHour.get(hourEndMs) ?? [];
-    hourReadings.push(reading);
-    readingsByHour.set(hourEndMs, hourReadings);
-  }
-  return [...readingsByHour]
-    .map(([hourEndMs, hourReadings]) => aggregateHour(hourEndMs, hourReadings, maxGapMs))
-    .filter(hour => STATION_VARIABLES.some(variable => hour[variable] !== null));
+  const hours: StationHour[] = [];
+  let startIndex = 0;
+  readings.forEach(({ timeMs }, index) => {
+    const hourEndMs = getHourEndMs(timeMs);
+    const isLastOfHour = (readings[index + 1]?.timeMs ?? Infinity) > hourEndMs;
+    if (isLastOfHour) {
+      hours.push(aggregateHour(hourEndMs, readings.slice(startIndex, index + 1), maxGapMs));
+      startIndex = index + 1;
+    }
+  });
+  return hours.filter(hour => STATION_VARIABLES.some(variable => hour[variable] !== null));
 }

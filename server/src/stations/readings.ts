@@ -11,7 +11,7 @@ export const STATION_VARIABLES = [
 export type StationVariable = (typeof STATION_VARIABLES)[number];
 
 /** Null is a value that was not measured or was rejected. */
-export type StationValues = Record<StationVariable, number | null>;
+type StationValues = Record<StationVariable, number | null>;
 
 /** One sample of a station's sensors. Precipitation is the amount since the previous reading. */
 export interface StationReading extends StationValues {
@@ -24,18 +24,16 @@ export interface StationHour extends StationReading {
   partialVariables: StationVariable[];
 }
 
-export function createEmptyValues(): StationValues {
+export function createEmptyStationHour(timeMs: number): StationHour {
   return {
+    timeMs,
     temperatureC: null,
     relativeHumidityPct: null,
     precipitationMm: null,
     windSpeedKmh: null,
     windGustKmh: null,
+    partialVariables: [],
   };
-}
-
-export function createEmptyStationHour(timeMs: number): StationHour {
-  return { timeMs, ...createEmptyValues(), partialVariables: [] };
 }
 
 /** Rounds to 2 decimal places, which is finer than any sensor. */

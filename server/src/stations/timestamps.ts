@@ -1,4 +1,9 @@
-import { millisecondsInMinute, millisecondsInSecond, minutesInHour } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInSecond,
+  minutesInHour,
+} from 'date-fns/constants';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -17,6 +22,7 @@ export interface Timestamp {
 }
 
 const TWO_DIGIT_YEAR_BASE = 2000;
+const NOON_HOUR = 12;
 
 const DATE_FORMATS: { pattern: RegExp; fixedOrder?: DateOrder }[] = [
   {
@@ -67,16 +73,16 @@ function convertToMs(hours: number, minutes = '0', seconds = '0'): number {
 function parseTime(text: string): Pick<Timestamp, 'timeOfDayMs' | 'utcOffsetMs'> | undefined {
   const [, hourText, minutes, seconds, meridiem, offsetText = ''] = TIME_PATTERN.exec(text) ?? [];
   const offsetMatch = UTC_OFFSET_PATTERN.exec(offsetText);
-  if (!hourText || !offsetMatch || (meridiem && Number(hourText) > 12)) {
+  if (!hourText || !offsetMatch || (meridiem && Number(hourText) > NOON_HOUR)) {
     return undefined;
   }
-  const afternoonHours = meridiem?.toLowerCase() === 'p' ? 12 : 0;
-  const hours = meridiem ? (Number(hourText) % 12) + afternoonHours : Number(hourText);
+  const afternoonHours = meridiem?.toLowerCase() === 'p' ? NOON_HOUR : 0;
+  const hours = meridiem ? (Number(hourText) % NOON_HOUR) + afternoonHours : Number(hourText);
   const timeOfDayMs = convertToMs(hours, minutes, seconds);
   const [, sign, offsetHours = '0', offsetMinutes] = offsetMatch;
   const offsetMs = (sign === '-' ? -1 : 1) * convertToMs(Number(offsetHours), offsetMinutes);
   // Loggers write the end of a day as 24:00.
-  return timeOfDayMs <= convertToMs(24)
+  return timeOfDayMs <= millisecondsInDay
     ? { timeOfDayMs, utcOffsetMs: offsetText ? offsetMs : undefined }
     : undefined;
 }

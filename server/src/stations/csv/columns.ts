@@ -27,14 +27,14 @@ export interface ValueColumn {
 
 /** The first unit of each list also matches a label without a unit. */
 const TEMPERATURE_UNITS: Unit[] = [
-  { symbol: '°C', pattern: /^(o?c|degc|gradi|gradic|celsius)?$/, convert: identity },
+  { symbol: '°C', pattern: /^(o?c|degc?|gradic?|celsius)?$/, convert: identity },
   { symbol: '°F', pattern: /^(o?f|degf|fahrenheit)$/, convert: convertFahrenheitToCelsius },
 ];
 const HUMIDITY_UNITS: Unit[] = [
-  { symbol: '%', pattern: /^(pct|percent|rh|ur)?$/, convert: identity },
+  { symbol: '%', pattern: /^(pct|percent|rh|ur)*$/, convert: identity },
 ];
 const RAIN_UNITS: Unit[] = [
-  { symbol: 'mm', pattern: /^(mm)?$/, convert: identity },
+  { symbol: 'mm', pattern: /^((in)?mm)?$/, convert: identity },
   { symbol: 'in', pattern: /^(in|inch|inches)$/, convert: convertInchesToMm },
 ];
 const WIND_UNITS: Unit[] = [
@@ -47,7 +47,8 @@ const WIND_UNITS: Unit[] = [
 /** `namePattern` matches the start of a normalized label; the rest of the label is the unit. */
 const COLUMN_FORMATS: Record<StationVariable, { namePattern: RegExp; units: Unit[] }> = {
   temperatureC: {
-    namePattern: /^(outdoor|outside|air)?temp(eratur[ae])?(aria|esterna|media|2m)?/,
+    // `Tempo` and `Temporale` are Italian for weather and thunderstorm.
+    namePattern: /^(outdoor|outside|air)?temp(?!o$|oral)(eratur[ae])?(aria|esterna|media|2m)?/,
     units: TEMPERATURE_UNITS,
   },
   relativeHumidityPct: {
@@ -56,7 +57,7 @@ const COLUMN_FORMATS: Record<StationVariable, { namePattern: RegExp; units: Unit
     units: HUMIDITY_UNITS,
   },
   precipitationMm: {
-    namePattern: /^(precipitation|rain(fall)?|pioggia|precipitazion[ei])/,
+    namePattern: /^(prec(ip(itation|itazion[ei])?)?|rain(fall)?|pioggia)/,
     units: RAIN_UNITS,
   },
   windSpeedKmh: {
@@ -72,9 +73,17 @@ const COLUMN_FORMATS: Record<StationVariable, { namePattern: RegExp; units: Unit
 /** Precedes the unit in `Rain - mm`, `Pioggia (mm)` and `Pioggia [mm]`. */
 const UNIT_SEPARATOR = /\s-\s|[([]/;
 
+/** `(°)` marks a wind direction. The header of a Latin-1 file has lost the sign itself. */
+const BARE_DEGREE_PATTERN = /[([][°º]?[)\]]/;
+
+/** Ignoring a column of these variables could hide frost or rain. */
+const CRITICAL_VARIABLES: StationVariable[] = ['temperatureC', 'precipitationMm'];
+
 /** Keeps only ASCII letters and digits, which are the same bytes in UTF-8 and Latin-1. */
 export function normalizeLabel(label: string): string {
   return label
+    .replace('%', 'pct')
+    .replace(BARE_DEGREE_PATTERN, 'deg')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
@@ -92,14 +101,19 @@ function findMatchingColumns(labels: string[], variable: StationVariable): Value
 
 function createUnknownUnitError(label: string, variable: StationVariable): UsageError {
   const symbols = COLUMN_FORMATS[variable].units.map(unit => unit.symbol).join(', ');
-  return new UsageError(`column "${label}" has an unknown unit; supported units: ${symbols}`);
+  return new UsageError(
+    `column "${label}" has an unknown unit or suffix; supported units: ${symbols}; ` +
+      'convert, rename or remove the column'
+  );
 }
 
+/** For a variable without a column, throws when a label names it in an unsupported form. */
 function assertNoUnknownUnit(labels: string[], variable: StationVariable): void {
   const { namePattern } = COLUMN_FORMATS[variable];
   for (const label of labels) {
     const name = normalizeLabel(label.split(UNIT_SEPARATOR)[0] ?? '');
-    if (namePattern.exec(name)?.[0] === name) {
+    const matchedName = namePattern.exec(name)?.[0];
+    if (matchedName && (matchedName === name || CRITICAL_VARIABLES.includes(variable))) {
       throw createUnknownUnitError(label, variable);
     }
   }

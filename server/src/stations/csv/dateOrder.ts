@@ -1,37 +1,45 @@
 import { monthsInYear } from 'date-fns/constants';
 
 import { UsageError } from '../../errors';
-import type { DateOrder } from '../timestamps';
+import type { DateOrder, Timestamp } from '../timestamps';
 import type { Row } from './rows';
 
 function formatRow({ lineNumber, timestamp }: Row): string {
   return `"${timestamp.text}" on line ${lineNumber}`;
 }
 
-/**
- * Returns `declaredOrder`, or else the order that a field above 12 proves. Throws rather than
- * guess, because the wrong order moves the first 12 days of each month to other valid dates.
- */
-export function resolveDateOrder(rows: Row[], declaredOrder: DateOrder | undefined): DateOrder {
-  const affectedRows = rows.filter(
-    ({ timestamp }) => !timestamp.fixedOrder && timestamp.firstField !== timestamp.secondField
-  );
-  const dayFirstRow = affectedRows.find(row => row.timestamp.firstField > monthsInYear);
-  const monthFirstRow = affectedRows.find(row => row.timestamp.secondField > monthsInYear);
-  const decidingRow = dayFirstRow && monthFirstRow ? undefined : (dayFirstRow ?? monthFirstRow);
-  const inferredOrder = monthFirstRow ? 'mdy' : 'dmy';
+/** Returns the order in which the date is written, when exactly one of its fields exceeds 12. */
+function inferDateOrder({ fixedOrder, firstField, secondField }: Timestamp): DateOrder | undefined {
+  const isDayFirst = firstField > monthsInYear;
+  const isMonthFirst = secondField > monthsInYear;
+  if (fixedOrder || isDayFirst === isMonthFirst) {
+    return undefined;
+  }
+  return isDayFirst ? 'dmy' : 'mdy';
+}
 
-  if (declaredOrder && decidingRow && inferredOrder !== declaredOrder) {
+/** Returns `knownOrder`, or else the order that `row` proves. Throws when the two differ. */
+export function resolveDateOrder(
+  row: Row,
+  knownOrder: DateOrder | undefined
+): DateOrder | undefined {
+  const inferredOrder = inferDateOrder(row.timestamp);
+  if (knownOrder && inferredOrder && inferredOrder !== knownOrder) {
     throw new UsageError(
-      `date ${formatRow(decidingRow)} is not in ${declaredOrder} order; ` +
-        `pass --date-order ${inferredOrder}`
+      `date ${formatRow(row)} is not in ${knownOrder} order; pass --date-order ${inferredOrder}, ` +
+        'or correct the dates if the file mixes both orders'
     );
   }
-  if (!declaredOrder && !decidingRow && affectedRows[0]) {
+  return knownOrder ?? inferredOrder;
+}
+
+/** A guessed order could move the first 12 days of each month to other valid dates. */
+export function assertUnambiguousDates(rows: Row[]): void {
+  const row = rows.find(({ timestamp }) => timestamp.firstField !== timestamp.secondField);
+  if (row) {
     throw new UsageError(
-      `the order of day and month is ambiguous, as in ${formatRow(affectedRows[0])}; ` +
+      `the order of day and month is ambiguous, as in ${formatRow(row)}; ` +
         'pass --date-order dmy or --date-order mdy'
     );
   }
-  return declaredOrder ?? inferredOrder;
 }

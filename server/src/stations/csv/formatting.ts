@@ -3,6 +3,10 @@ import { snakeCase } from 'es-toolkit';
 
 import { STATION_VARIABLES, type StationHour } from '../readings';
 import type { WeatherCsv } from './parseWeatherCsv';
+import type { Rejection } from './rows';
+
+/** A sensor that has failed for a year gives 100,000 rejections. */
+const MAX_LISTED_REJECTION_COUNT = 1_000;
 
 function formatUtcTime(timeMs: number): string {
   return new Date(timeMs).toISOString().replace('.000Z', 'Z');
@@ -16,6 +20,14 @@ export function formatHourlyCsv(hours: StationHour[]): string {
       ...STATION_VARIABLES.map(variable => hour[variable]),
     ]),
   ]);
+}
+
+function formatRejections(rejections: Rejection[]): string[] {
+  const lines = rejections
+    .slice(0, MAX_LISTED_REJECTION_COUNT)
+    .map(({ lineNumber, reason }) => `line ${lineNumber}: ${reason}`);
+  const omittedCount = rejections.length - lines.length;
+  return omittedCount > 0 ? [...lines, `further rejections not listed: ${omittedCount}`] : lines;
 }
 
 /** The totals come last, where a terminal still shows them after many rejections. */
@@ -32,7 +44,7 @@ export function formatImportSummary({ stationHours, columns, rejections }: Weath
     .join(' to ');
   const partialHourCount = stationHours.filter(hour => hour.partialVariables.length > 0).length;
   return [
-    ...rejections.map(({ lineNumber, reason }) => `line ${lineNumber}: ${reason}`),
+    ...formatRejections(rejections),
     ...columnLines,
     `rejected values and rows: ${rejections.length}`,
     `hours: ${stationHours.length} (${partialHourCount} partly covered), ${period}`,

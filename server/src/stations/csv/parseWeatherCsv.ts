@@ -3,13 +3,13 @@ import { sumBy } from 'es-toolkit';
 import { UsageError } from '../../errors';
 import { aggregateReadings } from '../aggregation';
 import type { StationHour, StationVariable } from '../readings';
-import { findTemperatureSpikes, MAX_TEMPERATURE_DEVIATION_C } from '../validation';
-import { parseRows, type Rejection } from './rows';
-import { assertHourlyResolution, assertRainPerInterval } from './seriesChecks';
-import { findHeader } from './table';
-import { createTimeline, type FileReading } from './timeline';
 import type { DateOrder } from '../timestamps';
-import { resolveDateOrder } from './dateOrder';
+import { findTemperatureSpikes, MAX_TEMPERATURE_DEVIATION_C } from '../validation';
+import { assertUnambiguousDates, resolveDateOrder } from './dateOrder';
+import { findHeader, type TableHeader } from './header';
+import { type FileReading, type Rejection, type Row, visitRows } from './rows';
+import { assertHourlyResolution, assertRainPerInterval } from './seriesChecks';
+import { Timeline } from './timeline';
 
 export interface WeatherCsvOptions {
   dateOrder?: DateOrder;
@@ -26,6 +26,32 @@ export interface WeatherCsv {
   rejections: Rejection[];
 }
 
+/** Reads the file in one pass. Only the rows before the first proof of the date order are held. */
+function parseReadings(
+  text: string,
+  header: TableHeader,
+  options: WeatherCsvOptions,
+  rejections: Rejection[]
+): FileReading[] {
+  const timeline = new Timeline(header, rejections, options.currentTime);
+  const deferredRows: Row[] = [];
+  let fileDateOrder = options.dateOrder ?? header.dateOrder;
+  visitRows(text, header, rejections, row => {
+    fileDateOrder = resolveDateOrder(row, fileDateOrder);
+    const dateOrder = row.timestamp.fixedOrder ?? fileDateOrder;
+    if (dateOrder) {
+      timeline.addRow(row, dateOrder);
+    } else {
+      deferredRows.push(row);
+    }
+  });
+  if (!fileDateOrder) {
+    assertUnambiguousDates(deferredRows);
+  }
+  deferredRows.forEach(row => timeline.addRow(row, fileDateOrder ?? 'dmy'));
+  return timeline.finalizeReadings();
+}
+
 function rejectTemperatureSpikes(readings: FileReading[], rejections: Rejection[]): void {
   for (const reading of findTemperatureSpikes(readings)) {
     const reason =
@@ -37,12 +63,12 @@ function rejectTemperatureSpikes(readings: FileReading[], rejections: Rejection[
 }
 
 /** Throws a UsageError for a file that is ambiguous or has no valid value. */
-export function parseWeatherCsv(content: Buffer, options: WeatherCsvOptions = {}): WeatherCsv {
+export function parseWeatherCsv(content: string, options: WeatherCsvOptions = {}): WeatherCsv {
   const rejections: Rejection[] = [];
-  const header = findHeader(content);
-  const rows = parseRows(content, header, rejections);
-  const dateOrder = resolveDateOrder(rows, options.dateOrder ?? header.dateOrder);
-  const readings = createTimeline(rows, { ...options, dateOrder, isUtc: header.isUtc }, rejections);
+  // Excel's Macintosh CSV ends its lines with CR alone.
+  const text = content.replace(/\r(?!\n)/g, '\n');
+  const header = findHeader(text);
+  const readings = parseReadings(text, header, options, rejections);
   assertHourlyResolution(readings);
   assertRainPerInterval(readings);
   rejectTemperatureSpikes(readings, rejections);

@@ -10,7 +10,7 @@ import { parseWeatherCsv, type WeatherCsv, type WeatherCsvOptions } from './pars
 const BYTES_PER_MB = 1_000_000;
 const MAX_FILE_SIZE_MB = 100;
 
-async function readFileWithinLimit(filePath: string): Promise<Buffer> {
+async function readTextWithinLimit(filePath: string): Promise<string> {
   const throwReadError = (error: Error): never => {
     throw new UsageError(`cannot read ${filePath}: ${error.message}`);
   };
@@ -24,7 +24,7 @@ async function readFileWithinLimit(filePath: string): Promise<Buffer> {
         `${Math.ceil(stats.size / BYTES_PER_MB)} MB; split it into shorter periods`
     );
   }
-  return readFile(filePath).catch(throwReadError);
+  return new TextDecoder().decode(await readFile(filePath).catch(throwReadError));
 }
 
 /** Reads a station export or a spreadsheet. `hours` is ascending and never empty. */
@@ -32,7 +32,7 @@ export async function readHourlyWeatherFile(
   filePath: string,
   options: WeatherCsvOptions = {}
 ): Promise<WeatherCsv & { hours: WeatherHour[] }> {
-  const weatherCsv = parseWeatherCsv(await readFileWithinLimit(filePath), options);
+  const weatherCsv = parseWeatherCsv(await readTextWithinLimit(filePath), options);
   const hours = weatherCsv.stationHours.map<WeatherHour>(stationHour => ({
     ...createEmptyWeatherHour(stationHour.timeMs),
     ...pick(stationHour, STATION_VARIABLES),

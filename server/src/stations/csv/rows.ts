@@ -1,10 +1,9 @@
-import { truncate } from 'es-toolkit/compat';
-
-import { createEmptyValues, type StationValues } from '../readings';
-import { findRangeError } from '../validation';
-import { normalizeLabel, type ValueColumn } from './columns';
-import { type CsvRow, type TableHeader, visitDataRows } from './table';
+import { UsageError } from '../../errors';
+import type { StationReading } from '../readings';
 import { parseTimestamp, type Timestamp } from '../timestamps';
+import type { TableHeader } from './header';
+import { type CsvRecord, visitRecords } from './records';
+import { createValueParser, quoteField } from './values';
 
 /** A value or a whole row that was left out. */
 export interface Rejection {
@@ -12,62 +11,29 @@ export interface Rejection {
   reason: string;
 }
 
-export interface Row {
-  lineNumber: number;
+export interface Row extends CsvRecord {
   timestamp: Timestamp;
-  values: StationValues;
 }
 
-const MAX_QUOTED_FIELD_LENGTH = 40;
-const MISSING_VALUE_PATTERN = /^(-*|#?n[./]?[ad]\.?|nan|null|-9999?([.,]0+)?)$/i;
-
-/** No valid value reaches 1,000, so a point or a comma is always the decimal separator. */
-const NUMBER_PATTERN = /^([-+−]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[-+]?\d+)?)([^\d()+−-]*)$/i;
-
-function quoteField(text: string): string {
-  return JSON.stringify(truncate(text, { length: MAX_QUOTED_FIELD_LENGTH }));
+export interface FileReading extends StationReading {
+  lineNumber: number;
 }
 
-/** Parses a number that may be followed by its column's unit, as in `85%`. */
-function parseValue(text: string, { unit }: ValueColumn): number | null {
-  const [, numberText, suffix] = NUMBER_PATTERN.exec(text) ?? [];
-  if (!numberText || (suffix && !unit.pattern.test(normalizeLabel(suffix)))) {
-    return null;
-  }
-  return unit.convert(Number(numberText.replace(',', '.').replace('−', '-')));
-}
-
-function parseValues(
-  { fields, lineNumber }: CsvRow,
-  columns: ValueColumn[],
-  rejections: Rejection[]
-): StationValues {
-  const values = createEmptyValues();
-  for (const column of columns) {
-    const text = fields[column.index]?.trim() ?? '';
-    if (MISSING_VALUE_PATTERN.test(text)) {
-      continue;
-    }
-    const value = parseValue(text, column);
-    const error =
-      value === null
-        ? `must be a number in ${column.unit.symbol}, received ${quoteField(text)}`
-        : findRangeError(column.variable, value);
-    if (error) {
-      rejections.push({ lineNumber, reason: `"${column.label}" ${error}` });
-    } else {
-      values[column.variable] = value;
-    }
-  }
-  return values;
-}
-
-/** Parses the rows below the header, and appends what it leaves out to `rejections`. */
-export function parseRows(content: Buffer, header: TableHeader, rejections: Rejection[]): Row[] {
-  const rows: Row[] = [];
+/** Visits the well-formed rows below the header, and appends the others to `rejections`. */
+export function visitRows(
+  content: string,
+  header: TableHeader,
+  rejections: Rejection[],
+  visitRow: (row: Row) => void
+): void {
   const columnCount = header.labels.length;
-  visitDataRows(content, header, csvRow => {
-    const { fields, lineNumber } = csvRow;
+  visitRecords(content, header.delimiter, ({ fields, lineNumber, quoteError }) => {
+    if (lineNumber <= header.lineNumber) {
+      return;
+    }
+    if (quoteError) {
+      throw new UsageError(`invalid CSV on line ${lineNumber}: ${quoteError}`);
+    }
     const text = header.timestampIndexes.map(index => fields[index]?.trim()).join(' ');
     const timestamp = parseTimestamp(text);
     if (!timestamp) {
@@ -77,9 +43,38 @@ export function parseRows(content: Buffer, header: TableHeader, rejections: Reje
       const reason = `row has ${fields.length} fields, but the header has ${columnCount}`;
       rejections.push({ lineNumber, reason });
     } else {
-      const values = parseValues(csvRow, header.valueColumns, rejections);
-      rows.push({ lineNumber, timestamp, values });
+      visitRow({ fields, lineNumber, timestamp });
     }
   });
-  return rows;
+}
+
+/** Returns a function that parses a row's values, and appends the invalid ones to `rejections`. */
+export function createReadingParser(
+  { valueColumns }: TableHeader,
+  rejections: Rejection[]
+): (row: Row, timeMs: number) => FileReading {
+  const parsers = valueColumns.map(column => ({
+    variable: column.variable,
+    parseValue: createValueParser(column),
+  }));
+  return ({ fields, lineNumber }, timeMs) => {
+    const reading: FileReading = {
+      lineNumber,
+      timeMs,
+      temperatureC: null,
+      relativeHumidityPct: null,
+      precipitationMm: null,
+      windSpeedKmh: null,
+      windGustKmh: null,
+    };
+    for (const { variable, parseValue } of parsers) {
+      const result = parseValue(fields);
+      if (typeof result === 'number') {
+        reading[variable] = result;
+      } else if (result.rejectionReason) {
+        rejections.push({ lineNumber, reason: result.rejectionReason });
+      }
+    }
+    return reading;
+  };
 }

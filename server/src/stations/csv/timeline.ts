@@ -1,75 +1,79 @@
+import { maxBy, minBy } from 'es-toolkit';
+
 import { DISTRICT_TIME_ZONE } from '../../calendar';
-import type { StationReading } from '../readings';
+import { type DateOrder, getWallClockMs, type Timestamp } from '../timestamps';
 import { isInFuture } from '../validation';
-import { createLocalTimeResolver } from './localTimeResolver';
-import type { Rejection, Row } from './rows';
-import { type DateOrder, getWallClockMs } from '../timestamps';
+import type { TableHeader } from './header';
+import { listLocalInstantsMs, resolveRepeatedHours } from './localTime';
+import { createReadingParser, type FileReading, type Rejection, type Row } from './rows';
 
-export interface FileReading extends StationReading {
-  lineNumber: number;
+function isNewestFirst(readings: FileReading[]): boolean {
+  const firstReading = minBy(readings, reading => reading.lineNumber);
+  const lastReading = maxBy(readings, reading => reading.lineNumber);
+  return Boolean(firstReading && lastReading && firstReading.timeMs > lastReading.timeMs);
 }
 
-interface TimelineOptions {
-  dateOrder: DateOrder;
-  isUtc: boolean;
-  currentTime?: Date;
-}
+/** Collects a file's readings, and appends what it leaves out to `rejections`. */
+export class Timeline {
+  private readonly readings: FileReading[] = [];
+  private readonly repeatedHourReadings: FileReading[] = [];
+  private readonly parseReading: (row: Row, timeMs: number) => FileReading;
 
-function isNewestFirst(rows: Row[], dateOrder: DateOrder): boolean {
-  const [firstMs, lastMs] = [rows.at(0), rows.at(-1)].map(
-    row => row && getWallClockMs(row.timestamp, dateOrder)
-  );
-  return firstMs !== undefined && lastMs !== undefined && firstMs > lastMs;
-}
+  constructor(
+    private readonly header: TableHeader,
+    private readonly rejections: Rejection[],
+    private readonly currentTime: Date | undefined
+  ) {
+    this.parseReading = createReadingParser(header, rejections);
+  }
 
-function resolveTimes(
-  rows: Row[],
-  options: TimelineOptions,
-  rejections: Rejection[]
-): FileReading[] {
-  const resolveLocalTime = createLocalTimeResolver();
-  const resolveTime = ({ timestamp }: Row): number | undefined => {
-    const wallClockMs = getWallClockMs(timestamp, options.dateOrder);
-    if (wallClockMs === undefined) {
-      return undefined;
-    }
-    const isLocal = timestamp.utcOffsetMs === undefined && !options.isUtc;
-    return isLocal ? resolveLocalTime(wallClockMs) : wallClockMs - (timestamp.utcOffsetMs ?? 0);
-  };
-
-  const readings: FileReading[] = [];
-  for (const row of isNewestFirst(rows, options.dateOrder) ? rows.toReversed() : rows) {
-    const { lineNumber, timestamp, values } = row;
-    const timeMs = resolveTime(row);
+  addRow(row: Row, dateOrder: DateOrder): void {
+    const [timeMs, laterTimeMs] = this.listInstantsMs(row.timestamp, dateOrder);
     if (timeMs === undefined) {
-      const reason = `timestamp "${timestamp.text}" does not exist in ${DISTRICT_TIME_ZONE}`;
-      rejections.push({ lineNumber, reason });
-    } else if (options.currentTime && isInFuture(timeMs, options.currentTime)) {
-      rejections.push({ lineNumber, reason: `timestamp "${timestamp.text}" is in the future` });
+      this.rejectTimestamp(row, `does not exist in ${DISTRICT_TIME_ZONE}`);
+    } else if (this.currentTime && isInFuture(timeMs, this.currentTime)) {
+      this.rejectTimestamp(row, 'is in the future');
     } else {
-      readings.push({ lineNumber, timeMs, ...values });
+      const reading = this.parseReading(row, timeMs);
+      this.readings.push(reading);
+      if (laterTimeMs !== undefined) {
+        this.repeatedHourReadings.push(reading);
+      }
     }
   }
-  return readings;
-}
 
-/** Returns one reading per instant in ascending order, and appends the rest to `rejections`. */
-export function createTimeline(
-  rows: Row[],
-  options: TimelineOptions,
-  rejections: Rejection[]
-): FileReading[] {
-  const readings = resolveTimes(rows, options, rejections);
-  readings.sort((first, second) => first.timeMs - second.timeMs);
-  const timeline: FileReading[] = [];
-  for (const reading of readings) {
-    const previous = timeline.at(-1);
-    if (previous?.timeMs === reading.timeMs) {
-      const reason = `timestamp duplicates line ${previous.lineNumber}`;
-      rejections.push({ lineNumber: reading.lineNumber, reason });
-    } else {
-      timeline.push(reading);
+  /** Returns one reading per instant in ascending order. Call it once, after the last row. */
+  finalizeReadings(): FileReading[] {
+    const { readings, repeatedHourReadings } = this;
+    resolveRepeatedHours(
+      isNewestFirst(readings) ? repeatedHourReadings.toReversed() : repeatedHourReadings
+    );
+    readings.sort((first, second) => first.timeMs - second.timeMs);
+    const uniqueReadings: FileReading[] = [];
+    for (const reading of readings) {
+      const previousReading = uniqueReadings.at(-1);
+      if (previousReading?.timeMs === reading.timeMs) {
+        const reason = `timestamp duplicates line ${previousReading.lineNumber}`;
+        this.rejections.push({ lineNumber: reading.lineNumber, reason });
+      } else {
+        uniqueReadings.push(reading);
+      }
     }
+    return uniqueReadings;
   }
-  return timeline;
+
+  private listInstantsMs(timestamp: Timestamp, dateOrder: DateOrder): number[] {
+    const wallClockMs = getWallClockMs(timestamp, dateOrder);
+    if (wallClockMs === undefined) {
+      return [];
+    }
+    if (timestamp.utcOffsetMs !== undefined) {
+      return [wallClockMs - timestamp.utcOffsetMs];
+    }
+    return this.header.isUtc ? [wallClockMs] : listLocalInstantsMs(wallClockMs);
+  }
+
+  private rejectTimestamp({ lineNumber, timestamp }: Row, cause: string): void {
+    this.rejections.push({ lineNumber, reason: `timestamp "${timestamp.text}" ${cause}` });
+  }
 }
