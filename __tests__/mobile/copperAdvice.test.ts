@@ -1,5 +1,5 @@
-import { getCopperAdvice } from '@/utils/copperAdvice';
-import { formatCopperAdvice } from '@/utils/copperText';
+import { getCopperAdvice } from '@/utils/copper/advice';
+import { formatCopperAdvice } from '@/utils/copper/adviceText';
 
 import {
   createPhenologyFixture,

@@ -1,4 +1,4 @@
-import { calculateCopperProtection } from '@/utils/copperProtection';
+import { calculateCopperProtection } from '@/utils/copper/protection';
 
 import { createBulletinFixture, createPhenologyFixture } from '../support/mobile/bulletinFixtures';
 

@@ -1,4 +1,4 @@
-import { getBlockWarning, listDayBlocks, roundGustKmh } from '@/utils/copperTable';
+import { getBlockWarning, listDayBlocks, roundGustKmh } from '@/utils/copper/table';
 
 import { createWindowFixture } from '../support/mobile/bulletinFixtures';
 

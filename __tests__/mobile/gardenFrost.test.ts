@@ -3,7 +3,7 @@ import {
   findSowingWindow,
   getPlantingStatus,
   listUpcomingNights,
-} from '@/utils/gardenFrost';
+} from '@/utils/weather/gardenFrost';
 
 import { createForecastDayFixture } from '../support/mobile/bulletinFixtures';
 import {

@@ -1,5 +1,5 @@
-import { getTodaySummary } from '@/utils/todaySummary';
-import { formatTodaySummary } from '@/utils/todaySummaryText';
+import { getTodaySummary } from '@/utils/today/summary';
+import { formatTodaySummary } from '@/utils/today/summaryText';
 
 import {
   createBulletinFixture,

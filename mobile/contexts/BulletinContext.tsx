@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { type CachedBulletin, findCachedBulletin } from '@/services/bulletin.service';
-import { advanceBulletin } from '@/utils/currentBulletin';
+import { advanceBulletin } from '@/utils/bulletin/advanceBulletin';
 
 import { useProfile } from './ProfileContext';
 import { useServices } from './ServicesContext';

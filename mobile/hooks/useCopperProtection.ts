@@ -4,15 +4,15 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listSelectedVarieties } from '@/services/profile.service';
+import { listHighestRisks } from '@/utils/bulletin/risks';
 import {
   type CopperAdvice,
   findUncuredInfectionDate,
   getCopperAdvice,
   isCopperSeason,
-} from '@/utils/copperAdvice';
-import { calculateCopperProtection, type CopperProtection } from '@/utils/copperProtection';
+} from '@/utils/copper/advice';
+import { calculateCopperProtection, type CopperProtection } from '@/utils/copper/protection';
 import { formatIsoDate } from '@/utils/dates';
-import { listHighestRisks } from '@/utils/risks';
 
 import { useStoredValue } from './useStoredValue';
 

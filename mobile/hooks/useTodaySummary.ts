@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { formatIsoDate } from '@/utils/dates';
-import { getTodaySummary, type TodaySummary } from '@/utils/todaySummary';
-import { formatTodaySummary, type SummaryText } from '@/utils/todaySummaryText';
+import { getTodaySummary, type TodaySummary } from '@/utils/today/summary';
+import { formatTodaySummary, type SummaryText } from '@/utils/today/summaryText';
 
 import { useCopperProtection } from './useCopperProtection';
 import { useFormatters } from './useFormatters';

@@ -13,7 +13,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useBulletin } from '@/contexts/BulletinContext';
 import { useColors } from '@/contexts/PaletteContext';
 import type { ScreenProps } from '@/navigation/routes';
-import { getRiskCrop, getRiskEntry } from '@/utils/risks';
+import { getRiskCrop, getRiskEntry } from '@/utils/bulletin/risks';
 
 export function RiskDetailScreen({ route }: ScreenProps<'RiskDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { HazardGridCard } from '@/components/weather/HazardGridCard';
 import { useBulletin } from '@/contexts/BulletinContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useForecast } from '@/hooks/useForecast';
-import { listDates } from '@/utils/forecastDates';
+import { listDates } from '@/utils/dates';
 
 const DAY_COUNTS = [3, 7, FORECAST_DAY_COUNT] as const;
 

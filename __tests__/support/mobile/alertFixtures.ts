@@ -1,4 +1,4 @@
-import { getRiskCrop } from '@/utils/risks';
+import { getRiskCrop } from '@/utils/bulletin/risks';
 
 import {
   createBulletinFixture,

@@ -8,8 +8,8 @@ import {
 } from '@rugiada/contract';
 import { range, unionBy } from 'es-toolkit';
 
+import { getRiskCrop } from '@/utils/bulletin/risks';
 import { addCalendarDays } from '@/utils/dates';
-import { getRiskCrop } from '@/utils/risks';
 
 /** A Tuesday. */
 export const FIXTURE_DATE = '2027-05-11';

@@ -8,7 +8,7 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { isBulletinStale } from '@/utils/currentBulletin';
+import { isBulletinStale } from '@/utils/bulletin/expiry';
 
 /** Warns when the phone is offline, the last request failed or the bulletin is over 24 h old. */
 export function BulletinStatusBanner({ bulletin }: { bulletin: Bulletin }): ReactElement | null {

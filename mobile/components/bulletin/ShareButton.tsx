@@ -8,7 +8,7 @@ import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatBulletinShareText, formatRiskShareText } from '@/utils/shareText';
+import { formatBulletinShareText, formatRiskShareText } from '@/utils/bulletin/shareText';
 
 interface ShareButtonProps {
   bulletin: Bulletin;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { CopperAdvice } from '@/utils/copperAdvice';
-import { formatCopperAdvice } from '@/utils/copperText';
+import type { CopperAdvice } from '@/utils/copper/advice';
+import { formatCopperAdvice } from '@/utils/copper/adviceText';
 
 interface CopperAdviceTextProps {
   advice: CopperAdvice | undefined;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type RecordedProtection, WASH_OFF_RAIN_MM } from '@/utils/copperProtection';
+import { type RecordedProtection, WASH_OFF_RAIN_MM } from '@/utils/copper/protection';
 
 import { ProtectionMetric } from './ProtectionMetric';
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BudbreakCountdown } from '@/components/vineyard/BudbreakCountdown';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatStageName } from '@/utils/phenology';
+import { formatStageName } from '@/utils/bulletin/phenology';
 
 import { StageStepper } from './StageStepper';
 

@@ -10,7 +10,7 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { listSelectedVarieties } from '@/services/profile.service';
 import { CARD_PADDING } from '@/theme/metrics';
-import { getRiskEntry } from '@/utils/risks';
+import { getRiskEntry } from '@/utils/bulletin/risks';
 
 import { SeasonalAdviceCard } from './SeasonalAdviceCard';
 import { StageProgress } from './StageProgress';

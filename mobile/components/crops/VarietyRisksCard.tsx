@@ -6,7 +6,7 @@ import { RiskRow } from '@/components/risks/RiskRow';
 import { SusceptibilityNote } from '@/components/risks/SusceptibilityNote';
 import { Card } from '@/components/ui/Card';
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
-import type { RiskEntry } from '@/utils/risks';
+import type { RiskEntry } from '@/utils/bulletin/risks';
 
 import { TrendBars } from './TrendBars';
 

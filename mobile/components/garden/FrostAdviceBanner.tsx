@@ -6,7 +6,7 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { addCalendarDays, countDaysBetween } from '@/utils/dates';
-import type { KnownNight } from '@/utils/gardenFrost';
+import type { KnownNight } from '@/utils/weather/gardenFrost';
 
 const TIMINGS_BY_DAY_OFFSET = ['this_morning', 'tonight'] as const;
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { Night } from '@/utils/gardenFrost';
+import type { Night } from '@/utils/weather/gardenFrost';
 
 import { GardenItemRow } from './GardenItemRow';
 import { PlantingStatusTag } from './PlantingStatusTag';

@@ -6,9 +6,9 @@ import { SeasonalAdviceCard } from '@/components/crops/SeasonalAdviceCard';
 import { Banner } from '@/components/ui/Banner';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
+import { getRiskEntry } from '@/utils/bulletin/risks';
 import { formatIsoDate } from '@/utils/dates';
-import { findFrostNight, listUpcomingNights } from '@/utils/gardenFrost';
-import { getRiskEntry } from '@/utils/risks';
+import { findFrostNight, listUpcomingNights } from '@/utils/weather/gardenFrost';
 
 import { FrostAdviceBanner } from './FrostAdviceBanner';
 import { GardenListCard } from './GardenListCard';

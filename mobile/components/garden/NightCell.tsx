@@ -8,7 +8,7 @@ import { Pictogram } from '@/components/ui/Pictogram';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/utils/formatters';
-import type { Night } from '@/utils/gardenFrost';
+import type { Night } from '@/utils/weather/gardenFrost';
 
 const NIGHT_APPEARANCES = {
   safe: { icon: 'check', toneName: 'success' },

@@ -7,7 +7,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useColors } from '@/contexts/PaletteContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getPlantingStatus, type Night } from '@/utils/gardenFrost';
+import { getPlantingStatus, type Night } from '@/utils/weather/gardenFrost';
 
 const STATUS_APPEARANCES = {
   safe: { icon: 'check', toneName: 'success' },

@@ -6,8 +6,12 @@ import { RiskRow } from '@/components/risks/RiskRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useFormatters } from '@/hooks/useFormatters';
-import { findSowingWindow, type Night, SOWING_WINDOW_NIGHT_COUNT } from '@/utils/gardenFrost';
-import type { RiskEntry } from '@/utils/risks';
+import type { RiskEntry } from '@/utils/bulletin/risks';
+import {
+  findSowingWindow,
+  type Night,
+  SOWING_WINDOW_NIGHT_COUNT,
+} from '@/utils/weather/gardenFrost';
 
 import { NightCell } from './NightCell';
 

@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import { useCopperProtection } from '@/hooks/useCopperProtection';
 import type { Palette } from '@/theme/colors';
-import { createTreatmentAdvice, isVineyardProtected } from '@/utils/copperAdvice';
+import { createTreatmentAdvice, isVineyardProtected } from '@/utils/copper/advice';
 
 interface ActionProps {
   bulletin: Bulletin;

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { LevelChip } from '@/components/ui/LevelChip';
 import { useColors } from '@/contexts/PaletteContext';
 import { FONTS } from '@/theme/typography';
-import type { RiskEntry } from '@/utils/risks';
+import type { RiskEntry } from '@/utils/bulletin/risks';
 
 const SCIENTIFIC_NAMES: Partial<Record<RiskCode, string>> = {
   downy_mildew: 'Plasmopara viticola',

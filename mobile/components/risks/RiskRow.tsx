@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LevelChip } from '@/components/ui/LevelChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/contexts/PaletteContext';
-import type { RiskEntry } from '@/utils/risks';
+import type { RiskEntry } from '@/utils/bulletin/risks';
 
 interface RiskRowProps {
   entry: RiskEntry;

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { getRiskCrop } from '@/utils/risks';
+import { getRiskCrop } from '@/utils/bulletin/risks';
 
 import { SymptomIllustration } from './SymptomIllustration';
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useColors } from '@/contexts/PaletteContext';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 import { MAX_COMPACT_FONT_SCALE } from '@/theme/typography';
-import { getRiskCrop } from '@/utils/risks';
+import { getRiskCrop } from '@/utils/bulletin/risks';
 
 import { PANEL_VIEW_BOX, type PanelSide, SYMPTOM_ILLUSTRATIONS } from './illustrations';
 

@@ -16,8 +16,8 @@ import { CROP_PICTOGRAMS } from '@/config/pictograms';
 import { useColors } from '@/contexts/PaletteContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { listSelectedVarieties } from '@/services/profile.service';
-import { formatStageName } from '@/utils/phenology';
-import { listHighestRisks } from '@/utils/risks';
+import { formatStageName } from '@/utils/bulletin/phenology';
+import { listHighestRisks } from '@/utils/bulletin/risks';
 
 import { GardenMonthSummary } from './GardenMonthSummary';
 

@@ -11,11 +11,8 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SCREEN_PADDING } from '@/theme/metrics';
 import { formatIsoDate } from '@/utils/dates';
-import {
-  formatHazardTiming,
-  listUnknownHazardTypes,
-  listUpcomingHazards,
-} from '@/utils/upcomingHazards';
+import { formatHazardTiming } from '@/utils/weather/hazardTiming';
+import { listUnknownHazardTypes, listUpcomingHazards } from '@/utils/weather/upcomingHazards';
 
 import { HazardTile } from './HazardTile';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pictogram, type PictogramName } from '@/components/ui/Pictogram';
 import { Tag } from '@/components/ui/Tag';
 import { useColors } from '@/contexts/PaletteContext';
-import type { BlockStatus } from '@/utils/copperTable';
+import type { BlockStatus } from '@/utils/copper/table';
 
 import { BLOCK_APPEARANCES } from './blockAppearances';
 

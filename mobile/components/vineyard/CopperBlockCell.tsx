@@ -15,7 +15,7 @@ import {
   formatWindowValues,
   getBlockWarning,
   roundGustKmh,
-} from '@/utils/copperTable';
+} from '@/utils/copper/table';
 import { type Formatters, MISSING_VALUE_TEXT } from '@/utils/formatters';
 
 import { BLOCK_APPEARANCES, LIMITING_FACTOR_PICTOGRAMS } from './blockAppearances';

@@ -13,7 +13,7 @@ import {
   formatBlockTime,
   formatWindowValues,
   getBlockWarning,
-} from '@/utils/copperTable';
+} from '@/utils/copper/table';
 
 import { BlockStatusTag } from './BlockStatusTag';
 

@@ -9,8 +9,8 @@ import { CellText } from '@/components/ui/CellText';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { BLOCK_HOURS, listDayBlocks } from '@/utils/copperTable';
-import { listDates } from '@/utils/forecastDates';
+import { BLOCK_HOURS, listDayBlocks } from '@/utils/copper/table';
+import { listDates } from '@/utils/dates';
 
 import { CopperBlockCell } from './CopperBlockCell';
 import { CopperBlockDetails } from './CopperBlockDetails';

@@ -6,9 +6,9 @@ import { Banner } from '@/components/ui/Banner';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { isCopperSeason } from '@/utils/copperAdvice';
-import { formatBlockTime } from '@/utils/copperTable';
-import { findBestWindow } from '@/utils/treatmentWindows';
+import { isCopperSeason } from '@/utils/copper/advice';
+import { formatBlockTime } from '@/utils/copper/table';
+import { findBestWindow } from '@/utils/copper/windows';
 
 interface CopperTableNoticeProps {
   windows: TreatmentWindow[];

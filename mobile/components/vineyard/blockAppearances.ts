@@ -1,5 +1,5 @@
 import type { PictogramName } from '@/components/ui/Pictogram';
-import type { BlockStatus } from '@/utils/copperTable';
+import type { BlockStatus } from '@/utils/copper/table';
 
 interface BlockAppearance {
   icon: PictogramName;

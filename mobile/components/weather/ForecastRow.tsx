@@ -13,8 +13,8 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FONTS } from '@/theme/typography';
-import { isModelEstimate } from '@/utils/forecastDates';
 import { MISSING_VALUE_TEXT } from '@/utils/formatters';
+import { isModelEstimate } from '@/utils/weather/modelEstimate';
 
 import { ConditionIcon } from './ConditionIcon';
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';

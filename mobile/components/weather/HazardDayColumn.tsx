@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/contexts/PaletteContext';
 import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { type HazardEntry, sortHazardsBySeverity } from '@/utils/dayHazards';
+import { type HazardEntry, sortHazardsBySeverity } from '@/utils/weather/dayHazards';
 
 import { HazardCell } from './HazardCell';
 import {

@@ -11,8 +11,8 @@ import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getLevelBannerTone } from '@/theme/colors';
 import { addCalendarDays, countDaysBetween } from '@/utils/dates';
-import { listDayHazards, sortHazardsBySeverity } from '@/utils/dayHazards';
-import { isModelEstimate } from '@/utils/forecastDates';
+import { listDayHazards, sortHazardsBySeverity } from '@/utils/weather/dayHazards';
+import { isModelEstimate } from '@/utils/weather/modelEstimate';
 
 import { HazardDetails } from './HazardDetails';
 

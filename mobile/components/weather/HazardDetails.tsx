@@ -12,10 +12,10 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getLevelBannerTone } from '@/theme/colors';
-import { hasHazardEnded } from '@/utils/currentBulletin';
+import { hasHazardEnded } from '@/utils/bulletin/expiry';
 import { formatIsoDate } from '@/utils/dates';
-import type { HazardEntry } from '@/utils/dayHazards';
-import { formatHazardTiming } from '@/utils/upcomingHazards';
+import type { HazardEntry } from '@/utils/weather/dayHazards';
+import { formatHazardTiming } from '@/utils/weather/hazardTiming';
 
 function HazardTiming({ hazard }: { hazard: HazardDay }): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
 import { CARD_PADDING, SCREEN_PADDING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
-import { listDayHazards } from '@/utils/dayHazards';
+import { listDayHazards } from '@/utils/weather/dayHazards';
 
 import { HazardDayColumn } from './HazardDayColumn';
 import {

@@ -1,8 +1,7 @@
 import type { Bulletin, Phenology } from '@rugiada/contract';
 import { round, sum } from 'es-toolkit';
 
-import { addCalendarDays, countDaysBetween } from './dates';
-import { listDates } from './forecastDates';
+import { addCalendarDays, countDaysBetween, listDates } from '../dates';
 
 /** Cumulative rain that removes a copper deposit (Institut Français de la Vigne et du Vin). */
 export const WASH_OFF_RAIN_MM = 20;

@@ -1,4 +1,4 @@
-import { advanceBulletin } from '@/utils/currentBulletin';
+import { advanceBulletin } from '@/utils/bulletin/advanceBulletin';
 
 import {
   createBulletinFixture,

@@ -12,10 +12,10 @@ import { minBy, orderBy } from 'es-toolkit';
 
 import { type CropSelection, listSelectedVarieties } from '@/services/profile.service';
 
-import type { CopperAdvice } from './copperAdvice';
-import { isBulletinStale } from './currentBulletin';
-import { listHighestRisks } from './risks';
-import { listUnknownHazardTypes, listUpcomingHazards } from './upcomingHazards';
+import { isBulletinStale } from '../bulletin/expiry';
+import { listHighestRisks } from '../bulletin/risks';
+import type { CopperAdvice } from '../copper/advice';
+import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
 
 /** These last for weeks or need no action in the field, so they yield to everything else. */
 const PERSISTENT_HAZARD_TYPES: readonly AlertType[] = ['drought', 'wildfire', 'dust'];

@@ -5,22 +5,13 @@ import {
   type HazardType,
   MIN_ACTION_LEVEL,
 } from '@rugiada/contract';
-import { orderBy, uniqBy, upperFirst } from 'es-toolkit';
-import type { TFunction } from 'i18next';
+import { orderBy, uniqBy } from 'es-toolkit';
 
-import { hasHazardEnded } from './currentBulletin';
-import { countDaysBetween, formatIsoDate } from './dates';
-import { listDates } from './forecastDates';
-import type { Formatters } from './formatters';
+import { hasHazardEnded } from '../bulletin/expiry';
+import { formatIsoDate, listDates } from '../dates';
 
 /** Tonight's frost carries tomorrow's date, so the current day alone would omit it. */
 const UPCOMING_DAY_COUNT = 3;
-
-const FROST_NIGHT_KEYS = [
-  'today.night.ending',
-  'today.night.next',
-  'today.night.following',
-] as const;
 
 function listUpcomingDates(currentTime: Date): string[] {
   return listDates(formatIsoDate(currentTime), UPCOMING_DAY_COUNT);
@@ -61,19 +52,4 @@ export function listUnknownHazardTypes(bulletin: Bulletin, currentTime: Date): H
         bulletin.hazards.some(hazard => hazard.type === type && hazard.date === date)
       )
   );
-}
-
-/** Formats a hazard's day and hours, such as `Domani, 14–18`. */
-export function formatHazardTiming(
-  hazard: HazardDay,
-  currentDate: string,
-  t: TFunction,
-  { formatDate, formatRelativeDay }: Formatters
-): string {
-  const nightKey = FROST_NIGHT_KEYS[countDaysBetween(currentDate, hazard.date)];
-  const day = upperFirst(
-    hazard.type === 'frost' && nightKey ? t(nightKey) : formatRelativeDay(hazard.date)
-  );
-  if (hazard.startsAt === null || hazard.endsAt === null) return day;
-  return `${day}, ${formatDate(hazard.startsAt, 'H')}–${formatDate(hazard.endsAt, 'k')}`;
 }

@@ -6,8 +6,7 @@ import {
 } from '@rugiada/contract';
 import { windowed } from 'es-toolkit';
 
-import { addCalendarDays, formatIsoDate } from './dates';
-import { listDates } from './forecastDates';
+import { addCalendarDays, formatIsoDate, listDates } from '../dates';
 
 /** The minimum occurs around sunrise. The server ends a night at the same hour. */
 const NIGHT_END_HOUR = 9;

@@ -5,10 +5,10 @@ import {
   type TreatmentWindow,
 } from '@rugiada/contract';
 
-import { type CopperProtection, isProtectionActive } from './copperProtection';
-import { hasWindowEnded } from './currentBulletin';
-import { countDaysBetween, formatIsoDate } from './dates';
-import { findBestWindow } from './treatmentWindows';
+import { type CopperProtection, isProtectionActive } from './protection';
+import { hasWindowEnded } from '../bulletin/expiry';
+import { countDaysBetween, formatIsoDate } from '../dates';
+import { findBestWindow } from './windows';
 
 /** A deposit this recent gains nothing from another treatment before the same rain. */
 const MAX_FRESH_DEPOSIT_DAY_COUNT = 1;

@@ -1,7 +1,7 @@
 import type { TreatmentWindow } from '@rugiada/contract';
 import { minBy } from 'es-toolkit';
 
-import { hasWindowEnded } from './currentBulletin';
+import { hasWindowEnded } from '../bulletin/expiry';
 
 /** Returns the next good block or, without one, the marginal block with the weakest gusts. */
 export function findBestWindow(

@@ -1,11 +1,11 @@
 import type { Phenology, Risk } from '@rugiada/contract';
 import type { TFunction } from 'i18next';
 
-import { isVineyardProtected } from './copperAdvice';
-import { formatCopperAdvice } from './copperText';
-import type { Formatters } from './formatters';
-import type { TodaySummary } from './todaySummary';
-import { formatHazardTiming } from './upcomingHazards';
+import { isVineyardProtected } from '../copper/advice';
+import { formatCopperAdvice } from '../copper/adviceText';
+import type { Formatters } from '../formatters';
+import type { TodaySummary } from './summary';
+import { formatHazardTiming } from '../weather/hazardTiming';
 
 export interface SummaryText {
   overline: string;

@@ -1,30 +1,8 @@
-import {
-  type Bulletin,
-  getRiskLevel,
-  type HazardDay,
-  type Phenology,
-  type Risk,
-  type TreatmentWindow,
-} from '@rugiada/contract';
-import { millisecondsInDay } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
-import { setHours } from 'date-fns/setHours';
+import { type Bulletin, getRiskLevel, type Phenology, type Risk } from '@rugiada/contract';
 import { partition } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween } from './dates';
-
-export function isBulletinStale(bulletin: Bulletin, currentTime: Date): boolean {
-  return currentTime.getTime() - Date.parse(bulletin.issuedAt) > millisecondsInDay;
-}
-
-export function hasWindowEnded(window: TreatmentWindow, currentTime: Date): boolean {
-  return setHours(parseISO(window.date), window.endHour) <= currentTime;
-}
-
-export function hasHazardEnded(hazard: HazardDay, currentTime: Date): boolean {
-  return hazard.endsAt !== null && new Date(hazard.endsAt) <= currentTime;
-}
+import { countDaysBetween } from '../dates';
 
 /** Moves a risk along its trend. Returns undefined when the trend has no score for that day. */
 function advanceRisk(risk: Risk, elapsedDayCount: number, t: TFunction): Risk | undefined {

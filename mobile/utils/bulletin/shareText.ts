@@ -10,10 +10,11 @@ import type { TFunction } from 'i18next';
 
 import { type FarmProfile, listSelectedVarieties } from '@/services/profile.service';
 
-import { formatIsoDate } from './dates';
-import type { Formatters } from './formatters';
+import { formatIsoDate } from '../dates';
+import type { Formatters } from '../formatters';
 import { listHighestRisks } from './risks';
-import { formatHazardTiming, listUnknownHazardTypes, listUpcomingHazards } from './upcomingHazards';
+import { formatHazardTiming } from '../weather/hazardTiming';
+import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
 
 interface ShareContext {
   bulletin: Bulletin;

@@ -1,8 +1,8 @@
 import type { TreatmentWindow } from '@rugiada/contract';
 import type { TFunction } from 'i18next';
 
-import { hasWindowEnded } from './currentBulletin';
-import { type Formatters, MISSING_VALUE_TEXT } from './formatters';
+import { hasWindowEnded } from '../bulletin/expiry';
+import { type Formatters, MISSING_VALUE_TEXT } from '../formatters';
 
 type BlockTime = Pick<TreatmentWindow, 'date' | 'startHour' | 'endHour'>;
 
