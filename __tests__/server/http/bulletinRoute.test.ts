@@ -113,7 +113,7 @@ describe('GET /alerts', () => {
   });
 
   it('stays under 2 KB gzipped on a day with many alerts', async () => {
-    server.clock.setCurrentTime('2027-11-18T06:30Z');
+    server.clock.setCurrentTime('2027-07-20T06:30Z');
     const headers = { 'accept-encoding': 'gzip' };
 
     const { rawPayload } = await server.app.inject({ url: ALERTS_URL, headers });
