@@ -51,6 +51,17 @@ describe('sharing', () => {
     );
   });
 
+  it('warns the recipient of a stale bulletin', async () => {
+    const device = await renderAppWithBulletin({
+      ...BULLETIN,
+      issuedAt: '2027-05-08T03:30:00.000Z',
+    });
+
+    await pressControl('button', 'Share');
+
+    expect(device.shareText.mock.calls[0][0]).toContain('11 May\n\nData from 3 days ago');
+  });
+
   it('omits a location name that consists of coordinates', async () => {
     const profile = createProfileFixture({ lat: 41.9, lon: 12.5, placeName: '41.90°, 12.50°' });
     const device = await renderAppWithBulletin(createBulletinFixture({ cellId: '4190_1250' }), {

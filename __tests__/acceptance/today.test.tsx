@@ -62,6 +62,12 @@ describe('Today', () => {
     expect(screen.getByText('No alerts')).toBeVisible();
   });
 
+  it('does not say that there is no alert when the bulletin is stale', async () => {
+    await renderAppWithBulletin(createBulletinFixture({ issuedAt: '2027-05-08T03:30:00.000Z' }));
+
+    expect(screen.getByText('Old forecast: there may be new alerts.')).toBeVisible();
+  });
+
   it('shows a hazard without a forecast instead of saying that there is no alert', async () => {
     const hazards = createBulletinFixture().hazards.filter(({ type }) => type !== 'hail');
 

@@ -29,6 +29,34 @@ describe('advanceBulletin', () => {
     expect(advanceLowRiskTo(80).shortAction).toBe('Old estimate: update the bulletin');
   });
 
+  it.each([
+    ['rain', { eventStartsAt: '2027-05-12T16:00:00Z' }],
+    ['frost night', { code: 'garden_frost' }],
+  ])('replaces advice about an elapsed %s when the level is unchanged', (_, overrides) => {
+    const risks = [createRiskFixture({ score: 60, peakDate: '2027-05-12', ...overrides })];
+
+    expect(advanceByTwoDays({ risks }).risks[0].shortAction).toBe(
+      'Old estimate: update the bulletin'
+    );
+  });
+
+  it('keeps advice that names no day when the level is unchanged', () => {
+    const risks = [
+      createRiskFixture({ code: 'olive_fly', score: 60, shortAction: 'Check 100 olives' }),
+    ];
+
+    expect(advanceByTwoDays({ risks }).risks[0].shortAction).toBe('Check 100 olives');
+  });
+
+  it.each([
+    ['2027-05-13', 1],
+    ['2027-05-14', 0],
+  ])('on %s keeps %d of one cultivar warning of 11 May', (currentDate, expectedCount) => {
+    const bulletin = createBulletinFixture({ cultivarWarnings: [{ variety: 'ravece' }] });
+
+    expect(advanceBulletin(bulletin, currentDate, t).cultivarWarnings).toHaveLength(expectedCount);
+  });
+
   it('drops a risk whose trend has no score for the current day', () => {
     expect(advanceLowRiskTo(null)).toBeUndefined();
   });

@@ -1,9 +1,18 @@
 import { calculateCopperProtection } from '@/utils/copper/protection';
 
-import { createBulletinFixture, createPhenologyFixture } from '../support/mobile/bulletinFixtures';
+import {
+  createBulletinFixture,
+  createPhenologyFixture,
+  FIXTURE_TIME,
+} from '../support/mobile/bulletinFixtures';
 
-function calculateOnMay11({ treatmentDate, rainByDate = {}, validDate, ...phenology }) {
-  const bulletin = createBulletinFixture({ validDate });
+function calculateOnMay11({
+  treatmentDate,
+  rainByDate = {},
+  issuedAt = FIXTURE_TIME,
+  ...phenology
+}) {
+  const bulletin = createBulletinFixture({ issuedAt });
   const applyRain = day =>
     day.date in rainByDate ? { ...day, rainMm: rainByDate[day.date] } : day;
   return calculateCopperProtection({
@@ -46,8 +55,11 @@ describe('protectionStatus', () => {
     expect(calculateOnMay11({ treatmentDate, rainByDate }).protectionStatus).toBe(expectedStatus);
   });
 
-  it('is unknown when the bulletin is two days old', () => {
-    const protection = calculateOnMay11({ treatmentDate: '2027-05-09', validDate: '2027-05-09' });
+  it('is unknown when the forecast was issued two days ago', () => {
+    const protection = calculateOnMay11({
+      treatmentDate: '2027-05-09',
+      issuedAt: '2027-05-09T15:00:00Z',
+    });
 
     expect(protection.protectionStatus).toBe('unknown');
   });
@@ -60,6 +72,17 @@ describe('washOffDate', () => {
     expect(calculateOnMay11({ treatmentDate: '2027-05-10', rainByDate }).washOffDate).toBe(
       '2027-05-15'
     );
+  });
+});
+
+describe('pastRainMm', () => {
+  it.each([
+    ['2027-05-10', 4],
+    ['2027-05-11', 0],
+  ])('excludes the current day after a treatment on %s', (treatmentDate, expectedRainMm) => {
+    const rainByDate = { '2027-05-10': 4, '2027-05-11': 9 };
+
+    expect(calculateOnMay11({ treatmentDate, rainByDate }).pastRainMm).toBe(expectedRainMm);
   });
 });
 

@@ -12,7 +12,11 @@ import {
 } from '../support/mobile/bulletinFixtures';
 import { formatters, t } from '../support/mobile/englishText';
 
-const DOWNY_MILDEW = createRiskFixture({ score: 80, headline: 'Protect the vineyard' });
+const DOWNY_MILDEW = createRiskFixture({
+  score: 80,
+  isCopperAdvised: true,
+  headline: 'Protect the vineyard',
+});
 const BERRY_MOTH = createRiskFixture({
   code: 'berry_moth',
   score: 55,
@@ -24,12 +28,15 @@ const FROST_TONIGHT = createHazardFixture({
   action: 'Cover on Tuesday',
 });
 
-function formatSummary(bulletinOverrides, copperAdvice) {
+const FROST_THIS_MORNING = createHazardFixture({ level: 3, action: 'Cover on Monday' });
+const PROTECTED_ADVICE = { kind: 'protected', endDate: '2027-05-17' };
+
+function formatSummary(bulletinOverrides, { copperAdvice, time = FIXTURE_TIME } = {}) {
   const summary = getTodaySummary({
     bulletin: createBulletinFixture(bulletinOverrides),
     selection: createProfileFixture(),
     copperAdvice,
-    currentTime: new Date(FIXTURE_TIME),
+    currentTime: new Date(time),
   });
   return formatTodaySummary(summary, FIXTURE_DATE, t, formatters);
 }
@@ -99,12 +106,62 @@ describe("Today's summary", () => {
     );
   });
 
-  it('puts another risk before downy mildew when the vineyard is protected', () => {
-    const copperAdvice = { kind: 'protected', endDate: '2027-05-17' };
+  it.each([
+    ['04:59', 'Cover on Monday'],
+    ['05:00', 'Cover on Tuesday'],
+  ])('chooses between two frost nights at %s: "%s"', (localTime, expectedTitle) => {
+    const changedHazards = [FROST_THIS_MORNING, FROST_TONIGHT];
 
-    expect(formatSummary({ changedRisks: [BERRY_MOTH, DOWNY_MILDEW] }, copperAdvice).title).toBe(
-      'Check the traps'
+    const { title } = formatSummary({ changedHazards }, { time: `2027-05-11T${localTime}` });
+
+    expect(title).toBe(expectedTitle);
+  });
+
+  it.each(['frost', 'hail', 'wind'])("puts today's hail before worse %s in two days", type => {
+    const changedHazards = [
+      createHazardFixture({ type, date: '2027-05-13', level: 3 }),
+      createHazardFixture({ type: 'hail', level: 2, action: 'Put up the nets' }),
+    ];
+
+    expect(formatSummary({ changedHazards }).title).toBe('Put up the nets');
+  });
+
+  it('puts a copper treatment before a higher risk that has no deadline', () => {
+    const changedRisks = [
+      { ...BERRY_MOTH, level: 3, score: 80 },
+      { ...DOWNY_MILDEW, level: 2, score: 55 },
+    ];
+
+    expect(formatSummary({ changedRisks }).title).toBe('Protect the vineyard');
+  });
+
+  it.each(['protected', 'renew_after_rain'])(
+    'puts another risk before the copper advice %s',
+    kind => {
+      const changedRisks = [BERRY_MOTH, DOWNY_MILDEW];
+
+      const { title } = formatSummary({ changedRisks }, { copperAdvice: { kind } });
+
+      expect(title).toBe('Check the traps');
+    }
+  );
+
+  it('names the disease above copper advice at the medium level', () => {
+    const changedRisks = [createRiskFixture({ score: 40, isCopperAdvised: true })];
+    const copperAdvice = { kind: 'treat', rainDate: null };
+
+    const { overline } = formatSummary({ changedRisks }, { copperAdvice });
+
+    expect(overline).toBe('Downy mildew: medium risk');
+  });
+
+  it('warns of missing hazards although the vineyard is protected', () => {
+    const { title } = formatSummary(
+      { changedRisks: [DOWNY_MILDEW], hazards: [] },
+      { copperAdvice: PROTECTED_ADVICE }
     );
+
+    expect(title).toBe('Data is missing: check your field');
   });
 
   it.each(['risks', 'hazards'])('warns instead of reassuring when %s are missing', field => {

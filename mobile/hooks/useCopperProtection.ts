@@ -4,6 +4,7 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listSelectedVarieties } from '@/services/profile.service';
+import { isBulletinStale } from '@/utils/bulletin/expiry';
 import { listHighestRisks } from '@/utils/bulletin/risks';
 import {
   type CopperAdvice,
@@ -39,14 +40,22 @@ export function useCopperProtection(bulletin: Bulletin, variety?: Variety | null
   const downyMildew = listHighestRisks(bulletin, 'vine', varieties).find(
     ({ code }) => code === 'downy_mildew'
   )?.risk;
-  const windows = bulletin.treatmentWindows;
+  const advice =
+    downyMildew &&
+    getCopperAdvice({
+      protection,
+      downyMildew,
+      phenology,
+      windows: bulletin.treatmentWindows,
+      isForecastStale: isBulletinStale(bulletin, currentTime),
+      currentTime,
+    });
 
   return {
     treatmentDates,
     protection,
     isInSeason: isCopperSeason(phenology),
-    advice:
-      downyMildew && getCopperAdvice({ protection, downyMildew, phenology, windows, currentTime }),
+    advice,
     uncuredInfectionDate:
       downyMildew && findUncuredInfectionDate(protection, downyMildew, currentDate),
   };

@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import { useCopperProtection } from '@/hooks/useCopperProtection';
 import type { Palette } from '@/theme/colors';
-import { createTreatmentAdvice, isVineyardProtected } from '@/utils/copper/advice';
+import { createTreatmentAdvice, isTreatmentSufficient } from '@/utils/copper/advice';
 
 interface ActionProps {
   bulletin: Bulletin;
@@ -23,7 +23,8 @@ function DownyMildewAction({ bulletin, risk }: ActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { advice, uncuredInfectionDate } = useCopperProtection(bulletin, risk.variety);
-  const isActionDone = risk.isCopperAdvised && advice !== undefined && isVineyardProtected(advice);
+  const isActionDone =
+    risk.isCopperAdvised && advice !== undefined && isTreatmentSufficient(advice);
 
   function openCopperWindows(): void {
     const params = { crop: 'vine', section: 'copper_windows' } as const;

@@ -10,6 +10,7 @@ import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SCREEN_PADDING } from '@/theme/metrics';
+import { isBulletinStale } from '@/utils/bulletin/expiry';
 import { formatIsoDate } from '@/utils/dates';
 import { formatHazardTiming } from '@/utils/weather/hazardTiming';
 import { listUnknownHazardTypes, listUpcomingHazards } from '@/utils/weather/upcomingHazards';
@@ -44,6 +45,15 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
   ];
 
   const [firstTile] = tiles;
+  if (!firstTile && isBulletinStale(bulletin, currentTime)) {
+    return (
+      <Banner
+        tone={colors.neutral}
+        icon="clock-alert-outline"
+        title={t('today.hazards.noneInStaleForecast')}
+      />
+    );
+  }
   if (!firstTile) {
     return (
       <Banner

@@ -1,11 +1,34 @@
-import { type Bulletin, getRiskLevel, type Phenology, type Risk } from '@rugiada/contract';
+import {
+  type Bulletin,
+  getRiskLevel,
+  MIN_ACTION_LEVEL,
+  type Phenology,
+  type Risk,
+} from '@rugiada/contract';
 import { partition } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween } from '../dates';
 
+/** A cultivar warning concerns the bulletin's day or one of the next two. */
+const MAX_WARNING_AGE_DAY_COUNT = 2;
+
+/** True when the advice concerns a rain or a frost night that preceded `currentDate`. */
+function hasEventElapsed(
+  { code, level, eventStartsAt, peakDate }: Risk,
+  currentDate: string
+): boolean {
+  const hasEvent = eventStartsAt !== null || (code === 'garden_frost' && level >= MIN_ACTION_LEVEL);
+  return hasEvent && peakDate < currentDate;
+}
+
 /** Moves a risk along its trend. Returns undefined when the trend has no score for that day. */
-function advanceRisk(risk: Risk, elapsedDayCount: number, t: TFunction): Risk | undefined {
+function advanceRisk(
+  risk: Risk,
+  elapsedDayCount: number,
+  currentDate: string,
+  t: TFunction
+): Risk | undefined {
   if (elapsedDayCount <= 0) return risk;
 
   const trend = risk.trend.map((_, index) => risk.trend[index + elapsedDayCount] ?? null);
@@ -13,9 +36,9 @@ function advanceRisk(risk: Risk, elapsedDayCount: number, t: TFunction): Risk | 
   if (score === null) return undefined;
 
   const level = getRiskLevel(score);
-  if (level === risk.level) return { ...risk, score, trend };
+  if (level === risk.level && !hasEventElapsed(risk, currentDate)) return { ...risk, score, trend };
 
-  // The server's text describes another level, and could say that nothing is needed.
+  // The server's text describes another level or another day, so it would mislead.
   return {
     ...risk,
     score,
@@ -51,7 +74,8 @@ export function advanceBulletin(bulletin: Bulletin, currentDate: string, t: TFun
     weatherHistory: [...bulletin.weatherHistory, ...elapsedDays],
     hazards: bulletin.hazards.filter(isCurrent),
     treatmentWindows: bulletin.treatmentWindows.filter(isCurrent),
-    risks: bulletin.risks.flatMap(risk => advanceRisk(risk, elapsedDayCount, t) ?? []),
+    risks: bulletin.risks.flatMap(risk => advanceRisk(risk, elapsedDayCount, currentDate, t) ?? []),
+    cultivarWarnings: elapsedDayCount <= MAX_WARNING_AGE_DAY_COUNT ? bulletin.cultivarWarnings : [],
     phenology: bulletin.phenology.map(phenology => updateBudbreakCountdown(phenology, currentDate)),
   };
 }

@@ -10,6 +10,7 @@ import type { TFunction } from 'i18next';
 
 import { type FarmProfile, listSelectedVarieties } from '@/services/profile.service';
 
+import { isBulletinStale } from './expiry';
 import { formatIsoDate } from '../dates';
 import type { Formatters } from '../formatters';
 import { listHighestRisks } from './risks';
@@ -39,7 +40,10 @@ function formatMessage(
   const footer = t('share.footer', {
     time: formatters.formatDate(bulletin.issuedAt, 'd MMMM, H:mm'),
   });
-  return [header, ...paragraphs, footer].join('\n\n');
+  const staleWarning =
+    isBulletinStale(bulletin, currentTime) &&
+    t('bulletin.staleAge', { age: formatters.formatAge(bulletin.issuedAt) });
+  return compact([header, staleWarning, ...paragraphs, footer]).join('\n\n');
 }
 
 function formatList(title: string, lines: string[]): string {

@@ -5,13 +5,14 @@ import {
   type TreatmentWindow,
 } from '@rugiada/contract';
 
-import { type CopperProtection, isProtectionActive } from './protection';
+import { type CopperProtection, isProtectionActive, type RecordedProtection } from './protection';
 import { hasWindowEnded } from '../bulletin/expiry';
 import { countDaysBetween, formatIsoDate } from '../dates';
 import { findBestWindow } from './windows';
 
-/** A deposit this recent gains nothing from another treatment before the same rain. */
-const MAX_FRESH_DEPOSIT_DAY_COUNT = 1;
+/** Assumed. A deposit this recent and this intact gains nothing from a second treatment. */
+const MAX_FRESH_DEPOSIT_DAY_COUNT = 3;
+const MAX_FRESH_DEPOSIT_RAIN_MM = 10;
 
 /** Spots from an older infection would already be visible in most weather. */
 const MAX_INCUBATION_DAY_COUNT = 14;
@@ -24,7 +25,9 @@ export type CopperAdvice =
   | { kind: 'renew_after_rain'; rainDate: string; window: TreatmentWindow | undefined }
   | {
       kind: TreatmentKind;
+      /** Null unless an infecting rain is still to come. */
       rainDate: string | null;
+      hasRainStarted: boolean;
       window: TreatmentWindow | undefined;
     }
   | { kind: 'wait' };
@@ -35,6 +38,7 @@ interface AdviceInput {
   /** Of the grower's grape varieties. */
   phenology: Phenology[];
   windows: TreatmentWindow[];
+  isForecastStale: boolean;
   currentTime: Date;
 }
 
@@ -60,16 +64,45 @@ export function createTreatmentAdvice(
   { eventStartsAt }: Risk,
   currentTime: Date
 ): CopperAdvice {
-  if (eventStartsAt === null || new Date(eventStartsAt) <= currentTime) {
-    return { kind, rainDate: null, window: findBestWindow(windows, currentTime) };
+  const hasRainStarted = eventStartsAt !== null && new Date(eventStartsAt) <= currentTime;
+  if (eventStartsAt === null || hasRainStarted) {
+    return { kind, rainDate: null, hasRainStarted, window: findBestWindow(windows, currentTime) };
   }
   const rainStart = new Date(eventStartsAt);
   const earlierWindows = windows.filter(window => hasWindowEnded(window, rainStart));
   return {
     kind,
     rainDate: formatIsoDate(rainStart),
+    hasRainStarted,
     window: findBestWindow(earlierWindows, currentTime),
   };
+}
+
+/** Returns the day, from `currentDate` on, whose rain washes off a deposit that is still fresh. */
+function findFreshDepositWashOffDate(
+  protection: CopperProtection,
+  currentDate: string
+): string | undefined {
+  if (protection.protectionStatus === 'none' || protection.protectionStatus === 'unknown') {
+    return undefined;
+  }
+  const { treatmentDate, washOffDate, pastRainMm } = protection;
+  if (washOffDate === null || washOffDate < currentDate || pastRainMm === null) return undefined;
+
+  // The age is taken on washOffDate, so that the advice does not reverse as that day approaches.
+  const isFresh =
+    countDaysBetween(treatmentDate, washOffDate) <= MAX_FRESH_DEPOSIT_DAY_COUNT &&
+    pastRainMm <= MAX_FRESH_DEPOSIT_RAIN_MM;
+  return isFresh ? washOffDate : undefined;
+}
+
+function coversNextInfection(
+  { protectionStatus, endDate }: RecordedProtection,
+  { level, isCopperAdvised, peakDate }: Risk
+): boolean {
+  if (protectionStatus === 'protected' || level < MIN_ACTION_LEVEL) return true;
+  // A level taken from an earlier day's trend has no copper advice, and its peakDate is obsolete.
+  return isCopperAdvised && peakDate < endDate;
 }
 
 /** Returns undefined when there is nothing to say about copper. */
@@ -78,27 +111,31 @@ export function getCopperAdvice({
   downyMildew,
   phenology,
   windows,
+  isForecastStale,
   currentTime,
 }: AdviceInput): CopperAdvice | undefined {
   if (!isCopperSeason(phenology)) return undefined;
-  const isHighRisk = downyMildew.level >= MIN_ACTION_LEVEL;
-
-  if (isProtectionActive(protection)) {
-    const { endDate, washOffDate, elapsedDayCount } = protection;
-    if (!isHighRisk || downyMildew.peakDate < endDate) return { kind: 'protected', endDate };
-    if (washOffDate !== null && elapsedDayCount <= MAX_FRESH_DEPOSIT_DAY_COUNT) {
-      const window = findBestWindow(
-        windows.filter(({ date }) => date > washOffDate),
-        currentTime
-      );
-      return { kind: 'renew_after_rain', rainDate: washOffDate, window };
-    }
+  if (isProtectionActive(protection) && coversNextInfection(protection, downyMildew)) {
+    return { kind: 'protected', endDate: protection.endDate };
   }
 
   const kind = TREATMENT_KIND_BY_STATUS[protection.protectionStatus];
   if (!downyMildew.isCopperAdvised) {
-    return kind === 'renew' && downyMildew.level === 0 ? { kind: 'wait' } : undefined;
+    const canWait = kind === 'renew' && downyMildew.level === 0 && !isForecastStale;
+    return canWait ? { kind: 'wait' } : undefined;
   }
+
+  const rainDate = findFreshDepositWashOffDate(protection, formatIsoDate(currentTime));
+  if (rainDate !== undefined) {
+    const laterWindows = windows.filter(({ date }) => date > rainDate);
+    return {
+      kind: 'renew_after_rain',
+      rainDate,
+      window: findBestWindow(laterWindows, currentTime),
+    };
+  }
+
+  const isHighRisk = downyMildew.level >= MIN_ACTION_LEVEL;
   // At medium the bulletin advises copper only where spots are found, so its own words apply.
   return createTreatmentAdvice(isHighRisk ? kind : 'treat', windows, downyMildew, currentTime);
 }
@@ -116,6 +153,7 @@ export function findUncuredInfectionDate(
     : undefined;
 }
 
-export function isVineyardProtected({ kind }: CopperAdvice): boolean {
+/** True when the recorded treatment leaves nothing to do before the next infection. */
+export function isTreatmentSufficient({ kind }: CopperAdvice): boolean {
   return kind === 'protected' || kind === 'renew_after_rain';
 }

@@ -38,15 +38,23 @@ export function formatCopperAdvice(
     };
   }
 
-  const { kind, rainDate, window } = advice;
-  const hasNoWindowBeforeRain = !window && rainDate !== null && kind !== 'renew_after_rain';
+  const { rainDate, window } = advice;
+  const hasNoWindowBeforeRain = !window && rainDate !== null && advice.kind !== 'renew_after_rain';
   const detail = hasNoWindowBeforeRain
     ? t('copper.window.noneBeforeRain')
     : formatWindowAdvice(window, t, formatters);
-  if (kind === 'treat') return { detail };
-  if (kind === 'verify') return { title: t('copper.advice.verify'), detail };
+  if (advice.kind === 'treat') {
+    // A bulletin that was fetched before the rain started still says to treat before it.
+    return {
+      detail: advice.hasRainStarted ? t('copper.window.afterRainStart', { detail }) : detail,
+    };
+  }
+  if (advice.kind === 'verify') return { title: t('copper.advice.verify'), detail };
   if (rainDate === null) return { title: t('copper.advice.renewSoon'), detail };
 
   const day = formatters.formatRelativeDay(rainDate);
-  return { title: t(`copper.advice.${hasNoWindowBeforeRain ? 'exposed' : kind}`, { day }), detail };
+  return {
+    title: t(`copper.advice.${hasNoWindowBeforeRain ? 'exposed' : advice.kind}`, { day }),
+    detail,
+  };
 }

@@ -1,7 +1,7 @@
 import type { Bulletin, Phenology } from '@rugiada/contract';
 import { round, sum } from 'es-toolkit';
 
-import { addCalendarDays, countDaysBetween, listDates } from '../dates';
+import { addCalendarDays, formatIsoDate, countDaysBetween, listDates } from '../dates';
 
 /** Cumulative rain that removes a copper deposit (Institut Français de la Vigne et du Vin). */
 export const WASH_OFF_RAIN_MM = 20;
@@ -22,6 +22,8 @@ export interface RecordedProtection {
   protectionDayCount: number;
   /** From the treatment day to the end of the current day. Null when a day has no rain value. */
   rainMm: number | null;
+  /** The part of `rainMm` that fell before the current day. */
+  pastRainMm: number | null;
   /** The day on which fallen and forecast rain reach the threshold, if before the deposit expires. */
   washOffDate: string | null;
   /** The first day without protection. */
@@ -33,7 +35,7 @@ export type CopperProtection = { protectionStatus: 'none' } | RecordedProtection
 interface ProtectionInput {
   treatmentDate: string | undefined;
   currentDate: string;
-  bulletin: Pick<Bulletin, 'validDate' | 'weatherHistory' | 'forecast'>;
+  bulletin: Pick<Bulletin, 'issuedAt' | 'weatherHistory' | 'forecast'>;
   /** Of the grower's grape varieties. */
   phenology: Phenology[];
 }
@@ -51,10 +53,12 @@ function sumKnownRainMm(rainByDate: RainByDate, firstDate: string, lastDate: str
   );
 }
 
-function isRainKnown(rainByDate: RainByDate, firstDate: string, lastDate: string): boolean {
-  return listDatesBetween(firstDate, lastDate).every(
+/** Returns null when a day has no rain value. */
+function sumRainMm(rainByDate: RainByDate, firstDate: string, lastDate: string): number | null {
+  const isComplete = listDatesBetween(firstDate, lastDate).every(
     date => typeof rainByDate.get(date) === 'number'
   );
+  return isComplete ? sumKnownRainMm(rainByDate, firstDate, lastDate) : null;
 }
 
 function overlapsRapidGrowth(
@@ -89,9 +93,10 @@ export function calculateCopperProtection({
   );
   const endDate = washOffDate ?? expiryDate;
   const noticeDate = addCalendarDays(currentDate, EXPIRY_NOTICE_DAY_COUNT);
+  const issueDate = formatIsoDate(new Date(bulletin.issuedAt));
   const isRainReliable =
-    isRainKnown(rainByDate, treatmentDate, noticeDate) &&
-    countDaysBetween(bulletin.validDate, currentDate) <= MAX_BULLETIN_AGE_DAY_COUNT;
+    sumRainMm(rainByDate, treatmentDate, noticeDate) !== null &&
+    countDaysBetween(issueDate, currentDate) <= MAX_BULLETIN_AGE_DAY_COUNT;
 
   function getProtectionStatus(): RecordedProtection['protectionStatus'] {
     if (endDate <= currentDate) return washOffDate ? 'washed_off' : 'expired';
@@ -104,9 +109,8 @@ export function calculateCopperProtection({
     treatmentDate,
     elapsedDayCount: countDaysBetween(treatmentDate, currentDate),
     protectionDayCount,
-    rainMm: isRainKnown(rainByDate, treatmentDate, currentDate)
-      ? sumKnownRainMm(rainByDate, treatmentDate, currentDate)
-      : null,
+    rainMm: sumRainMm(rainByDate, treatmentDate, currentDate),
+    pastRainMm: sumRainMm(rainByDate, treatmentDate, addCalendarDays(currentDate, -1)),
     washOffDate: washOffDate ?? null,
     endDate,
   };

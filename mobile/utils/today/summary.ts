@@ -1,8 +1,6 @@
 import {
-  type AlertType,
   type Bulletin,
   type HazardDay,
-  type HazardType,
   MIN_ACTION_LEVEL,
   type Phenology,
   type Risk,
@@ -12,13 +10,11 @@ import { minBy, orderBy } from 'es-toolkit';
 
 import { type CropSelection, listSelectedVarieties } from '@/services/profile.service';
 
+import { getHazardUrgency, getRiskUrgency, isSuddenHazard } from './urgency';
 import { isBulletinStale } from '../bulletin/expiry';
 import { listHighestRisks } from '../bulletin/risks';
-import type { CopperAdvice } from '../copper/advice';
+import { type CopperAdvice, isTreatmentSufficient } from '../copper/advice';
 import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
-
-/** These last for weeks or need no action in the field, so they yield to everything else. */
-const PERSISTENT_HAZARD_TYPES: readonly AlertType[] = ['drought', 'wildfire', 'dust'];
 
 /** An earlier countdown is less useful than the season's task. */
 const MAX_COUNTDOWN_DAY_COUNT = 30;
@@ -40,56 +36,34 @@ interface SummaryInput {
   currentTime: Date;
 }
 
-interface Candidate {
-  type: AlertType;
-  level: number;
-  summary: TodaySummary;
-}
-
 function createRiskSummary(risk: Risk, advice: CopperAdvice | undefined): TodaySummary {
   return risk.code === 'downy_mildew' && advice
     ? { kind: 'copper', risk, advice }
     : { kind: 'risk', risk };
 }
 
-/** A lower number is more urgent. */
-function getPriority({ type, summary }: Candidate): number {
-  if (summary.kind === 'copper' && summary.advice.kind === 'protected') return 3;
-  if (PERSISTENT_HAZARD_TYPES.includes(type)) return 2;
-  const hasDeadline = summary.kind !== 'risk' || type === 'garden_frost';
-  return hasDeadline ? 0 : 1;
+function needsAction(summary: TodaySummary): boolean {
+  return summary.kind !== 'copper' || !isTreatmentSufficient(summary.advice);
 }
 
 function findUrgentSummary(
   risks: Risk[],
   { bulletin, copperAdvice, currentTime }: SummaryInput
 ): TodaySummary | undefined {
-  const hazards = listUpcomingHazards(bulletin, currentTime).filter(
-    ({ level }) => level >= MIN_ACTION_LEVEL
-  );
-  const nextFrost = minBy(
-    hazards.filter(({ type }) => type === 'frost'),
-    ({ date }) => Date.parse(date)
-  );
-  if (nextFrost) return { kind: 'hazard', hazard: nextFrost };
-
-  const riskCandidates = risks
-    .filter(({ level }) => level >= MIN_ACTION_LEVEL)
-    .map((risk): Candidate => ({
-      type: risk.code,
-      level: risk.level,
-      summary: createRiskSummary(risk, copperAdvice),
-    }));
-  const hazardCandidates = hazards.map((hazard): Candidate => ({
-    type: hazard.type,
-    level: hazard.level,
-    summary: { kind: 'hazard', hazard },
+  const riskCandidates = risks.map(risk => ({
+    summary: createRiskSummary(risk, copperAdvice),
+    urgency: getRiskUrgency(risk),
+    level: risk.level,
   }));
-  return orderBy(
-    [...riskCandidates, ...hazardCandidates],
-    [getPriority, 'level'],
-    ['asc', 'desc']
-  )[0]?.summary;
+  const hazardCandidates = listUpcomingHazards(bulletin, currentTime).map(hazard => ({
+    summary: { kind: 'hazard', hazard } as const,
+    urgency: getHazardUrgency(hazard, currentTime),
+    level: hazard.level,
+  }));
+  const candidates = [...riskCandidates, ...hazardCandidates].filter(
+    ({ summary, level }) => level >= MIN_ACTION_LEVEL && needsAction(summary)
+  );
+  return orderBy(candidates, ['urgency', 'level'], ['desc'])[0]?.summary;
 }
 
 function getQuietSummary({ bulletin, selection }: SummaryInput): TodaySummary {
@@ -124,7 +98,6 @@ export function getTodaySummary(input: SummaryInput): TodaySummary {
 
   // Old or missing data must never read as "nothing to do".
   if (isBulletinStale(bulletin, currentTime)) return { kind: 'stale' };
-  const isSuddenHazard = (type: HazardType): boolean => !PERSISTENT_HAZARD_TYPES.includes(type);
   if (
     risks.length < entries.length ||
     listUnknownHazardTypes(bulletin, currentTime).some(isSuddenHazard)
@@ -133,14 +106,9 @@ export function getTodaySummary(input: SummaryInput): TodaySummary {
   }
 
   // The downy mildew score is capped at medium while existing spots spread, yet copper is needed.
-  const mediumRisks = orderBy(
-    risks.filter(({ level }) => level > 0),
-    ['isCopperAdvised', 'score'],
-    ['desc']
-  );
-  const [risk] = mediumRisks;
-  if (!risk) return getQuietSummary(input);
-  return risk.isCopperAdvised
+  const [risk] = orderBy(risks, ['level', 'isCopperAdvised', 'score'], ['desc']);
+  if (!risk || risk.level === 0) return getQuietSummary(input);
+  return risk.isCopperAdvised || risk.level >= MIN_ACTION_LEVEL
     ? createRiskSummary(risk, input.copperAdvice)
     : { kind: 'watch', risk };
 }

@@ -1,7 +1,7 @@
-import type { Phenology, Risk } from '@rugiada/contract';
+import { MIN_ACTION_LEVEL, type Phenology, type Risk } from '@rugiada/contract';
 import type { TFunction } from 'i18next';
 
-import { isVineyardProtected } from '../copper/advice';
+import { isTreatmentSufficient } from '../copper/advice';
 import { formatCopperAdvice } from '../copper/adviceText';
 import type { Formatters } from '../formatters';
 import type { TodaySummary } from './summary';
@@ -58,10 +58,10 @@ export function formatTodaySummary(
       };
     case 'copper': {
       const { title, detail } = formatCopperAdvice(summary.advice, t, formatters);
+      const isUrgent =
+        summary.risk.level >= MIN_ACTION_LEVEL && !isTreatmentSufficient(summary.advice);
       return {
-        overline: isVineyardProtected(summary.advice)
-          ? formatRiskLevel(summary.risk, t)
-          : t('today.summary.action'),
+        overline: isUrgent ? t('today.summary.action') : formatRiskLevel(summary.risk, t),
         title: title ?? summary.risk.headline ?? summary.risk.shortAction,
         detail,
       };

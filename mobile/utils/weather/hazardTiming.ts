@@ -2,7 +2,7 @@ import type { HazardDay } from '@rugiada/contract';
 import { upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween } from '../dates';
+import { addCalendarDays, countDaysBetween, formatIsoDate } from '../dates';
 import type { Formatters } from '../formatters';
 
 const FROST_NIGHT_KEYS = [
@@ -11,17 +11,37 @@ const FROST_NIGHT_KEYS = [
   'today.night.following',
 ] as const;
 
-/** Formats a hazard's day and hours, such as `Domani, 14–18`. */
-export function formatHazardTiming(
-  hazard: HazardDay,
+/** `date` is the day on which the night ends. That weekday alone would suggest the next night. */
+function formatNight(
+  date: string,
   currentDate: string,
   t: TFunction,
-  { formatDate, formatRelativeDay }: Formatters
+  { formatDate }: Formatters
 ): string {
-  const nightKey = FROST_NIGHT_KEYS[countDaysBetween(currentDate, hazard.date)];
+  const nightKey = FROST_NIGHT_KEYS[countDaysBetween(currentDate, date)];
+  if (nightKey) return t(nightKey);
+  return t('today.night.later', {
+    previousDay: formatDate(addCalendarDays(date, -1), 'EEEE'),
+    day: formatDate(date, 'EEEE'),
+  });
+}
+
+/** Formats a hazard's day and hours, such as `Domani, 14–18`. */
+export function formatHazardTiming(
+  { type, date, startsAt, endsAt }: HazardDay,
+  currentDate: string,
+  t: TFunction,
+  formatters: Formatters
+): string {
+  const { formatDate, formatRelativeDay } = formatters;
   const day = upperFirst(
-    hazard.type === 'frost' && nightKey ? t(nightKey) : formatRelativeDay(hazard.date)
+    type === 'frost' ? formatNight(date, currentDate, t, formatters) : formatRelativeDay(date)
   );
-  if (hazard.startsAt === null || hazard.endsAt === null) return day;
-  return `${day}, ${formatDate(hazard.startsAt, 'H')}–${formatDate(hazard.endsAt, 'k')}`;
+  if (startsAt === null || endsAt === null) return day;
+
+  const endHour = formatDate(endsAt, 'k');
+  if (formatIsoDate(new Date(startsAt)) < currentDate) {
+    return t('today.hazards.untilHour', { day, endHour });
+  }
+  return `${day}, ${formatDate(startsAt, 'H')}–${endHour}`;
 }

@@ -5,7 +5,7 @@ import {
   type HazardType,
   MIN_ACTION_LEVEL,
 } from '@rugiada/contract';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { intersection, orderBy, sortBy, uniqBy } from 'es-toolkit';
 
 import { hasHazardEnded } from '../bulletin/expiry';
 import { formatIsoDate, listDates } from '../dates';
@@ -27,8 +27,8 @@ function listActiveHazards(bulletin: Bulletin, currentTime: Date): HazardDay[] {
 }
 
 /**
- * Returns the active hazards by severity. A type appears once, on its worst day, except that
- * every frost night that needs action is listed, so that a worse one cannot hide tonight's.
+ * Returns the active hazards by severity. A type appears on its worst day and on the first day
+ * that needs action, so that a later day cannot hide it. Frost appears on every such night.
  */
 export function listUpcomingHazards(bulletin: Bulletin, currentTime: Date): HazardDay[] {
   const hazards = orderBy(
@@ -36,11 +36,13 @@ export function listUpcomingHazards(bulletin: Bulletin, currentTime: Date): Haza
     ['level', 'date'],
     ['desc', 'asc']
   );
-  const worstByType = uniqBy(hazards, ({ type }) => type);
-  return hazards.filter(
-    hazard =>
-      worstByType.includes(hazard) || (hazard.type === 'frost' && hazard.level >= MIN_ACTION_LEVEL)
-  );
+  const urgentHazards = hazards.filter(({ level }) => level >= MIN_ACTION_LEVEL);
+  const listedHazards = [
+    ...uniqBy(hazards, ({ type }) => type),
+    ...uniqBy(sortBy(urgentHazards, ['date']), ({ type }) => type),
+    ...urgentHazards.filter(({ type }) => type === 'frost'),
+  ];
+  return intersection(hazards, listedHazards);
 }
 
 /** Returns the hazard types that have no forecast on one of the upcoming days. */
