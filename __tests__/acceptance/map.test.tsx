@@ -66,6 +66,13 @@ describe('choosing a position', () => {
 
     expect(screen.getByText('Solopaca')).toBeOnTheScreen();
     expect(screen.getByText('1.2 km from the town centre')).toBeOnTheScreen();
+  });
+
+  it('shows no calibration warning for a pin inside the district', async () => {
+    await openMap();
+
+    emitEvent({ type: 'pinMoved', position: POSITION_NEAR_SOLOPACA });
+
     expect(screen.queryByRole('alert')).toBeNull();
   });
 

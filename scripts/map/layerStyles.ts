@@ -10,6 +10,8 @@ export interface LayerStyle {
   isShownOutsideDistrict?: boolean;
 }
 
+const LOCAL_ROAD_COLOR = '#8794a580';
+const MAIN_ROAD_COLOR = '#e9ad14b8';
 const WATER_COLOR = '#4a9edab3';
 
 /**
@@ -39,13 +41,13 @@ export const BASE_LAYER_STYLES: LayerStyle[] = [
   {
     sourceName: 'roads-local',
     classes: ['minor'],
-    color: '#8794a580',
+    color: LOCAL_ROAD_COLOR,
     lineWidthPx: { detail: 0.8 },
   },
   {
     sourceName: 'roads-local',
     classes: ['tertiary'],
-    color: '#8794a580',
+    color: LOCAL_ROAD_COLOR,
     lineWidthPx: { overview: 0.5, detail: 1.6 },
   },
   {
@@ -64,14 +66,14 @@ export const BASE_LAYER_STYLES: LayerStyle[] = [
   {
     sourceName: 'roads-main',
     classes: ['primary'],
-    color: '#e9ad14b8',
+    color: MAIN_ROAD_COLOR,
     lineWidthPx: { overview: 1.2, detail: 2.4 },
     isShownOutsideDistrict: true,
   },
   {
     sourceName: 'roads-main',
     classes: ['trunk', 'motorway'],
-    color: '#e9ad14b8',
+    color: MAIN_ROAD_COLOR,
     lineWidthPx: { overview: 2.2, detail: 3.8 },
     isShownOutsideDistrict: true,
   },

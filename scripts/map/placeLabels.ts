@@ -20,6 +20,11 @@ export interface LabelCandidate extends Position {
 
 type Direction = [x: number, y: number];
 
+interface Placement {
+  minZoom: number;
+  direction: Direction;
+}
+
 /** From the position to the text, in order of preference: below, above, right, left. */
 const DIRECTIONS: Direction[] = [
   [0, 1],
@@ -29,6 +34,9 @@ const DIRECTIONS: Direction[] = [
 ];
 
 const MAX_SINGLE_LINE_LENGTH = 14;
+
+/** About 10 m, which is under a pixel at the highest zoom. */
+const COORDINATE_DECIMAL_COUNT = 4;
 
 /** Free space around a label. It is wider at low zooms, where the names would hide the map. */
 const MARGIN_PX_BY_ZOOM: Record<number, number> = { 9: 9, 10: 7, 11: 3, 12: 3 };
@@ -77,30 +85,51 @@ function isInsideMap(box: BBox): boolean {
   return box.minX >= minX && box.minY >= minY && box.maxX <= maxX && box.maxY <= maxY;
 }
 
+/** In order of preference: the lowest zoom first, then by direction. */
+function listPlacements({ kind }: LabelCandidate): Placement[] {
+  return range(LABEL_STYLES[kind].minZoom, MAX_ZOOM + 1).flatMap(minZoom =>
+    DIRECTIONS.map(direction => ({ minZoom, direction }))
+  );
+}
+
+function listZoomBoxes(
+  candidate: LabelCandidate,
+  { minZoom, direction }: Placement
+): { zoom: number; box: BBox }[] {
+  return range(minZoom, MAX_ZOOM + 1).map(zoom => ({
+    zoom,
+    box: getLabelBox(candidate, direction, zoom),
+  }));
+}
+
+function createPlacedLabel(
+  { name, kind, lat, lon }: LabelCandidate,
+  { minZoom, direction }: Placement
+): PlacedLabel {
+  const text = wrapName(name).join('\n');
+  const roundedLat = round(lat, COORDINATE_DECIMAL_COUNT);
+  const roundedLon = round(lon, COORDINATE_DECIMAL_COUNT);
+  return [text, kind, roundedLat, roundedLon, minZoom, ...direction];
+}
+
 /**
  * Gives each candidate, in order, the lowest zoom from which it overlaps no earlier label. A label
  * therefore neither moves nor disappears when the user zooms in.
  */
 export function placeLabels(candidates: LabelCandidate[]): PlacedLabel[] {
   const getBoxIndex = memoize((_zoom: number) => new RBush<BBox>());
-
-  const placeLabel = (candidate: LabelCandidate): PlacedLabel | undefined => {
-    const { name, kind, lat, lon } = candidate;
-    for (const minZoom of range(LABEL_STYLES[kind].minZoom, MAX_ZOOM + 1)) {
-      for (const direction of DIRECTIONS) {
-        const boxes = range(minZoom, MAX_ZOOM + 1).map(zoom => ({
-          box: getLabelBox(candidate, direction, zoom),
-          boxIndex: getBoxIndex(zoom),
-        }));
-        if (boxes.every(({ box, boxIndex }) => isInsideMap(box) && !boxIndex.collides(box))) {
-          boxes.forEach(({ box, boxIndex }) => boxIndex.insert(box));
-          const text = wrapName(name).join('\n');
-          return [text, kind, round(lat, 4), round(lon, 4), minZoom, ...direction];
-        }
-      }
+  const labels: PlacedLabel[] = [];
+  for (const candidate of candidates) {
+    const freePlacement = listPlacements(candidate).find(placement =>
+      listZoomBoxes(candidate, placement).every(
+        ({ zoom, box }) => isInsideMap(box) && !getBoxIndex(zoom).collides(box)
+      )
+    );
+    if (!freePlacement) continue;
+    for (const { zoom, box } of listZoomBoxes(candidate, freePlacement)) {
+      getBoxIndex(zoom).insert(box);
     }
-    return undefined;
-  };
-
-  return candidates.map(placeLabel).filter(label => label !== undefined);
+    labels.push(createPlacedLabel(candidate, freePlacement));
+  }
+  return labels;
 }

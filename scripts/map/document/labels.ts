@@ -8,6 +8,7 @@ declare const PLACED_LABELS: PlacedLabel[];
 /** Labels this far outside the viewport, as a ratio of its size, are ready for the next drag. */
 const VIEWPORT_PADDING_RATIO = 0.6;
 
+/** For a `direction` of -1, 0 or 1, puts the text before, across or after the position on one axis. */
 function formatTranslation(direction: number): string {
   return `calc(${(direction - 1) * 50}% + ${direction * LABEL_OFFSET_PX}px)`;
 }
