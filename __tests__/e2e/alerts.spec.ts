@@ -19,8 +19,8 @@ test('`npm run dev:simulate -- frost` produces a notification', async ({ app, pa
   const server = await app.open({ date: '2027-01-15', profile: NOTIFIED_PROFILE });
   await firstPushResponse;
 
-  const { port } = new URL(server.url);
-  await promisify(execFile)('npm', ['run', 'dev:simulate', '--', 'frost', '--port', port]);
+  const options = ['--lang', 'en', '--port', new URL(server.url).port];
+  await promisify(execFile)('npm', ['run', 'dev:simulate', '--', 'frost', ...options]);
 
   await expect(page.getByRole('status', { name: 'Frost expected tonight (test)' })).toBeVisible();
 });

@@ -62,6 +62,15 @@ describe('scheduling', () => {
     ]);
   });
 
+  it('schedules from a bulletin that arrives during the poll', async () => {
+    serveBulletin(device, createFrostBulletinFixture(['2027-05-14']), [HAIL]);
+    const { alerts } = await startServices(device);
+
+    await alerts.checkAlerts();
+
+    expect(listScheduledTimes()).toEqual(['05-13 15:00']);
+  });
+
   it('cancels when a newer bulletin has no frost', async () => {
     await checkForecast('2027-05-09T08:00', ['2027-05-12']);
 
@@ -150,11 +159,11 @@ describe('limits', () => {
 
   it('does not count a notification that could not be scheduled', async () => {
     const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
-    device.notifications.schedule.mockRejectedValueOnce(new Error('request failed'));
+    device.notifications.schedule.mockRejectedValue(new Error('request failed'));
     await checkForecast('2027-05-09T08:00', ['2027-05-12']);
-    warningSpy.mockRestore();
 
     await checkForecast('2027-05-11T16:00', ['2027-05-12'], [FIRST_NIGHT]);
+    warningSpy.mockRestore();
 
     expect(listDisplayedTitles(device)).toEqual(['first night']);
   });

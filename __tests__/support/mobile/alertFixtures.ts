@@ -62,7 +62,7 @@ export function advanceClock(device, localTime) {
 export async function runBackgroundCheck(device, localTime = device.clock.getCurrentTime()) {
   advanceClock(device, localTime);
   const services = await startServices(device);
-  await services.alerts.runBackgroundCheck();
+  await services.runBackgroundTask();
   return services;
 }
 

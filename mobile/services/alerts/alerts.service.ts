@@ -21,7 +21,7 @@ export interface AlertService extends PermissionService {
   /** The time of the last successful poll. */
   lastCheckedAt: StoredValue<string | null>;
   setNotificationPreference(preference: NotificationPreference): Promise<void>;
-  /** Updates the frost schedule from the cached bulletin, then polls. Rejects if the poll fails. */
+  /** Polls and updates the frost schedule. Rejects if the poll fails. */
   checkAlerts(): Promise<void>;
   /** Updates the bulletin, as the open app does by itself, and then checks alerts. */
   runBackgroundCheck(): Promise<void>;
@@ -96,8 +96,10 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
   async function checkAlerts(): Promise<void> {
     await runStep('configure channels', permissions.configureChannels);
     await runStep('register background task', registerBackgroundTask);
+    // The first update reserves the daily limit. The second covers a bulletin that the poll fetches.
     await runStep('update frost schedule', delivery.updateFrostSchedule);
     await gateway.poll();
+    await runStep('update frost schedule', delivery.updateFrostSchedule);
     await runExclusive(() => lastCheckedAt.update(() => clock.getCurrentTime().toISOString()));
   }
 

@@ -6,15 +6,11 @@ import type { Clock } from '@/device/adapters';
 
 import { createStoredListSchema, type StorageService } from '../storage.service';
 import type { LocalNotification, NotificationAdapter } from './alertAdapters';
-import {
-  type AlertRecord,
-  alertRecordSchema,
-  dropExpiredRecords,
-  getRecordId,
-} from './alertRecord';
-import { getNotificationType, isFrostType, MAX_REMINDER_INTERVAL_DAYS } from './alertTypes';
+import { type AlertRecord, alertRecordSchema, getRecordId } from './alertRecord';
+import { getNotificationType, isFrostType } from './alertTypes';
 import type { InboxService } from './inbox.service';
 import { isSilentAlert } from './nightHours';
+import { createNotificationHistory } from './notificationHistory';
 import { isWithinLimits } from './notificationRules';
 
 /**
@@ -57,11 +53,10 @@ export function createNotifierService({
   notifications,
   storage,
 }: NotifierServiceDependencies): NotifierService {
-  const schema = createStoredListSchema(alertRecordSchema);
-  const shownRecords = storage.defineValue({ key: 'shownNotifications', schema, defaultValue: [] });
+  const history = createNotificationHistory(storage, clock);
   const scheduledRecords = storage.defineValue({
     key: 'scheduledNotifications',
-    schema,
+    schema: createStoredListSchema(alertRecordSchema),
     defaultValue: [],
   });
   const lastOpenedId = storage.defineValue({
@@ -70,16 +65,6 @@ export function createNotifierService({
     defaultValue: null,
   });
 
-  function addShownRecord(record: AlertRecord): Promise<void> {
-    return shownRecords.update(records =>
-      dropExpiredRecords(
-        unionBy(records, [record], getRecordId),
-        MAX_REMINDER_INTERVAL_DAYS,
-        clock.getCurrentTime()
-      )
-    );
-  }
-
   function removeScheduledRecord(record: AlertRecord): Promise<void> {
     return scheduledRecords.update(records => differenceBy(records, [record], getRecordId));
   }
@@ -87,9 +72,10 @@ export function createNotifierService({
   async function showNotification(record: AlertRecord): Promise<void> {
     // A scheduled frost notification reserves its share of the daily limit against other types.
     const reservedRecords = isFrostType(record.alert.type) ? [] : scheduledRecords.getValue();
-    if (!isWithinLimits(record, [...shownRecords.getValue(), ...reservedRecords])) return;
+    if (!isWithinLimits(record, unionBy(history.listRecords(), reservedRecords, getRecordId)))
+      return;
     await notifications.show(createLocalNotification(record));
-    await addShownRecord(record);
+    await history.addRecord(record);
   }
 
   async function replaceSchedule(records: AlertRecord[]): Promise<void> {
@@ -110,15 +96,15 @@ export function createNotifierService({
       .getValue()
       .filter(({ time }) => new Date(time) <= currentTime);
     for (const record of dueRecords) {
-      await addShownRecord(record);
+      await history.addRecord(record);
       await inbox.addEntry(record);
       await removeScheduledRecord(record);
     }
   }
 
   async function openNotification(notificationId: string): Promise<Alert | undefined> {
-    const record = shownRecords
-      .getValue()
+    const record = history
+      .listRecords()
       .find(shownRecord => getRecordId(shownRecord) === notificationId);
     // The system can report the tap that started the app again, also after a restart.
     if (!record || lastOpenedId.getValue() === notificationId) return undefined;
@@ -129,7 +115,7 @@ export function createNotifierService({
   }
 
   return {
-    listShownNotifications: shownRecords.getValue,
+    listShownNotifications: history.listRecords,
     showNotification,
     replaceSchedule,
     recordDueNotifications,

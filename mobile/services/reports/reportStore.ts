@@ -44,7 +44,7 @@ export type ReportState = z.infer<typeof reportStateSchema>;
 
 export interface ReportStore {
   state: StoredValue<ReportState>;
-  /** The id is stored with the first report. */
+  /** Returns a new id until the first report stores one. */
   getInstallId(): string;
   listReports(): FieldReport[];
   findReport(localId: string): FieldReport | undefined;
