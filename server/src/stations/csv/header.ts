@@ -27,10 +27,12 @@ const UTC_LABEL_PATTERN = /(utc|gmt)$/;
 
 function listLeadingRecords(text: string, delimiter: string): CsvRecord[] {
   const records: CsvRecord[] = [];
-  visitRecords(text.slice(0, MAX_HEADER_CHARACTER_COUNT), delimiter, record =>
-    records.push(record)
-  );
-  return records.filter(record => record.lineNumber <= MAX_HEADER_LINE_NUMBER);
+  visitRecords(text.slice(0, MAX_HEADER_CHARACTER_COUNT), delimiter, record => {
+    if (record.lineNumber <= MAX_HEADER_LINE_NUMBER) {
+      records.push(record);
+    }
+  });
+  return records;
 }
 
 function hasUtcLabel(fields: string[], timestampIndexes: number[]): boolean {

@@ -42,7 +42,8 @@ function parseReadings(
     if (dateOrder) {
       timeline.addRow(row, dateOrder);
     } else {
-      deferredRows.push(row);
+      // Retaining the parser's own objects would make V8 allocate all later rows in its old space.
+      deferredRows.push(structuredClone(row));
     }
   });
   if (!fileDateOrder) {
