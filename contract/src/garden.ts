@@ -3,6 +3,12 @@ import { z } from 'zod';
 /** Frost protection is advised at or below this minimum temperature. */
 export const GARDEN_FROST_THRESHOLD_C = 2;
 
+/** Outside this assumed period a garden has only hardy crops. `date` is YYYY-MM-DD. */
+export function isTenderCropSeason(date: string): boolean {
+  const monthDay = date.slice('YYYY-'.length);
+  return monthDay >= '03-15' && monthDay <= '11-15';
+}
+
 export const GARDEN_CROP_IDS = [
   'tomato',
   'sweet_pepper',

@@ -66,7 +66,6 @@ export const riskSchema = z.object({
   reportAdjustment: z.object({ reportCount: z.int(), scoreIncrease: z.number() }).nullable(),
 });
 
-export type VineRiskCode = (typeof VINE_RISK_CODES)[number];
 export type OliveRiskCode = (typeof OLIVE_RISK_CODES)[number];
 export type PestCode = z.infer<typeof pestCodeSchema>;
 export type RiskCode = z.infer<typeof riskCodeSchema>;

@@ -3,6 +3,7 @@ import {
   type Bulletin,
   type ForecastDay,
   GARDEN_FROST_THRESHOLD_C,
+  isTenderCropSeason,
   MIN_ACTION_LEVEL,
 } from '@rugiada/contract';
 import { sortBy, unionBy } from 'es-toolkit';
@@ -13,12 +14,6 @@ import type { CropSelection } from '../profile.service';
 
 /** A forecast for a later night is too uncertain to notify without another check. */
 const MAX_FROST_LEAD_DAYS = 5;
-
-/**
- * The period, as MM-DD, in which the server rates `GARDEN_FROST_THRESHOLD_C` as high. The risk's
- * trend cannot identify a night, because each of its scores covers three.
- */
-const TENDER_CROP_PERIOD = { start: '03-15', end: '11-15' };
 
 /** `date` is the day on which the night ends. */
 interface FrostNight extends Pick<Alert, 'level' | 'date' | 'crop'> {
@@ -31,12 +26,11 @@ function listHazardNights({ hazards }: Bulletin): FrostNight[] {
     .map(({ level, date }) => ({ type: 'frost', level, date, crop: null }));
 }
 
+/** The trend of `garden_frost` cannot identify a night, because each of its scores covers three. */
 function isTenderCropFrost({ date, nightMinimumC, tMin }: ForecastDay): boolean {
-  const monthDay = date.slice('YYYY-'.length);
   const minTemperatureC = nightMinimumC ?? tMin;
   return (
-    monthDay >= TENDER_CROP_PERIOD.start &&
-    monthDay <= TENDER_CROP_PERIOD.end &&
+    isTenderCropSeason(date) &&
     minTemperatureC !== null &&
     minTemperatureC <= GARDEN_FROST_THRESHOLD_C
   );

@@ -1,7 +1,7 @@
-import { GARDEN_FROST_THRESHOLD_C, MAX_SCORE } from '@rugiada/contract';
+import { GARDEN_FROST_THRESHOLD_C, isTenderCropSeason, MAX_SCORE } from '@rugiada/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { type AnnualPeriod, isInAnnualPeriod, type LocalDate } from '../../calendar';
+import type { LocalDate } from '../../calendar';
 import type { RiskReason } from '../../locales/messageKeys';
 import { type Curve, interpolateCurve } from '../interpolate';
 import {
@@ -12,8 +12,7 @@ import {
 } from '../riskModel';
 import type { Night } from '../weather/nights';
 
-/** Outside this period a garden has only hardy crops. The period and the scores are assumed. */
-const TENDER_CROP_PERIOD: AnnualPeriod = ['03-15', '11-15'];
+/** The scores are assumed. */
 const TENDER_SCORE_BY_MINIMUM: Curve = [
   [-3, 100],
   [0, 75],
@@ -31,10 +30,6 @@ const WINTER_SCORE_BY_MINIMUM: Curve = [
 
 /** From 05:00 a cover no longer helps, so the advice names the next cold night if there is one. */
 const MIN_COVER_DURATION_MS = 4 * millisecondsInHour;
-
-function isTenderCropSeason(date: LocalDate): boolean {
-  return isInAnnualPeriod(date, TENDER_CROP_PERIOD);
-}
 
 export function calculateGardenFrostScore(date: LocalDate, minTemperatureC: number): number {
   const curve = isTenderCropSeason(date) ? TENDER_SCORE_BY_MINIMUM : WINTER_SCORE_BY_MINIMUM;
