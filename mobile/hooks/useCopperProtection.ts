@@ -5,7 +5,8 @@ import { useProfile } from '@/contexts/ProfileContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { listSelectedVarieties } from '@/services/profile.service';
 import { isBulletinStale } from '@/utils/bulletin/expiry';
-import { listHighestRisks } from '@/utils/bulletin/risks';
+import { listPhenology } from '@/utils/bulletin/phenology';
+import { getHighestRiskEntry } from '@/utils/bulletin/risks';
 import {
   type CopperAdvice,
   findUncuredInfectionDate,
@@ -34,12 +35,10 @@ export function useCopperProtection(bulletin: Bulletin, variety?: Variety | null
   const currentDate = formatIsoDate(currentTime);
 
   const varieties = variety ? [variety] : listSelectedVarieties(profile, 'vine');
-  const phenology = bulletin.phenology.filter(entry => varieties.includes(entry.variety));
+  const phenology = listPhenology(bulletin, varieties);
   const treatmentDate = treatmentDates.find(date => date <= currentDate);
   const protection = calculateCopperProtection({ treatmentDate, currentDate, bulletin, phenology });
-  const downyMildew = listHighestRisks(bulletin, 'vine', varieties).find(
-    ({ code }) => code === 'downy_mildew'
-  )?.risk;
+  const downyMildew = getHighestRiskEntry(bulletin, 'downy_mildew', varieties).risk;
   const advice =
     downyMildew &&
     getCopperAdvice({

@@ -61,5 +61,6 @@ export function CropsScreen({ navigation, route }: TabScreenProps<'Crops'>): Rea
 }
 
 const styles = StyleSheet.create({
+  // The margin cancels the anchor's height and gap, so that mounting it moves no card.
   anchor: { height: 1, marginBottom: -1 - CARD_GAP },
 });

@@ -14,6 +14,8 @@ import { countDaysBetween, formatIsoDate } from './dates';
 
 const DATE_LOCALES = { it, en: enGB };
 
+const MIN_INTEGER_RAIN_MM = 10;
+
 export const MISSING_VALUE_TEXT = '–';
 
 /**
@@ -55,7 +57,7 @@ export function createFormatters(language: Language, t: TFunction, currentTime: 
 
   function formatRain(rainMm: number | null): string {
     if (rainMm === null) return MISSING_VALUE_TEXT;
-    return formatQuantity(rainMm < 10 ? rainMm : Math.round(rainMm), 'mm');
+    return formatQuantity(rainMm < MIN_INTEGER_RAIN_MM ? rainMm : Math.round(rainMm), 'mm');
   }
 
   function formatDate(isoText: string, pattern: string): string {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { type RecordedProtection, WASH_OFF_RAIN_MM } from '@/utils/copper/protection';
 
 import { ProtectionMetric } from './ProtectionMetric';
@@ -24,10 +25,11 @@ export function ProtectionDetails({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { elapsedDayCount, protectionDayCount, rainMm, endDate } = protection;
   return (
     <>
-      <View style={styles.metrics}>
+      <View style={isLargeText ? styles.metricColumn : styles.metricRow}>
         <ProtectionMetric
           label={t('copper.elapsedDays')}
           value={elapsedDayCount}
@@ -52,5 +54,6 @@ export function ProtectionDetails({
 }
 
 const styles = StyleSheet.create({
-  metrics: { flexDirection: 'row', gap: 20 },
+  metricColumn: { gap: 20 },
+  metricRow: { flexDirection: 'row', gap: 20 },
 });

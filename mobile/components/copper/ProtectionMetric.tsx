@@ -27,7 +27,9 @@ export function ProtectionMetric({
   const fraction = (value ?? 0) / limit;
   return (
     <View accessible style={styles.metric}>
-      <AppText variant="overline">{label}</AppText>
+      <AppText variant="overline" style={styles.label}>
+        {label}
+      </AppText>
       <View style={styles.valueRow}>
         <AppText variant="numeral" color={value === null ? colors.textCaption : colors.text}>
           {value === null ? MISSING_VALUE_TEXT : formatNumber(value)}
@@ -40,9 +42,9 @@ export function ProtectionMetric({
 }
 
 const styles = StyleSheet.create({
-  metric: { flex: 1, justifyContent: 'space-between', gap: 2 },
+  metric: { width: '100%', flexShrink: 1, gap: 2 },
+  label: { flexGrow: 1 },
   valueRow: {
-    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

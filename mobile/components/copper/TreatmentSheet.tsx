@@ -36,7 +36,18 @@ export function TreatmentSheet({ onClose }: { onClose: () => void }): ReactEleme
   }
 
   return (
-    <ModalOverlay placement="bottom" onDismiss={onClose}>
+    <ModalOverlay
+      placement="bottom"
+      footer={
+        <ButtonPair
+          cancelLabel={t('common.cancel')}
+          confirmLabel={t('common.save')}
+          onCancel={onClose}
+          onConfirm={saveTreatment}
+        />
+      }
+      onDismiss={onClose}
+    >
       <AppText variant="headline" role="heading">
         {t('copper.form.title')}
       </AppText>
@@ -57,12 +68,6 @@ export function TreatmentSheet({ onClose }: { onClose: () => void }): ReactEleme
         })}
       </View>
       <AppText variant="caption">{t('copper.registerNote')}</AppText>
-      <ButtonPair
-        cancelLabel={t('common.cancel')}
-        confirmLabel={t('common.save')}
-        onCancel={onClose}
-        onConfirm={saveTreatment}
-      />
     </ModalOverlay>
   );
 }

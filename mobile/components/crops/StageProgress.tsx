@@ -12,11 +12,13 @@ import { formatStageName } from '@/utils/bulletin/phenology';
 
 import { StageStepper } from './StageStepper';
 
+const MONTH_PART_DAY_COUNT = 10;
+
 /** A predicted stage can be off by a week or more, so its date is shown as a third of a month. */
 function getMonthPart(date: string): 'early' | 'middle' | 'late' {
   const dayOfMonth = parseISO(date).getDate();
-  if (dayOfMonth <= 10) return 'early';
-  return dayOfMonth <= 20 ? 'middle' : 'late';
+  if (dayOfMonth <= MONTH_PART_DAY_COUNT) return 'early';
+  return dayOfMonth <= 2 * MONTH_PART_DAY_COUNT ? 'middle' : 'late';
 }
 
 export function StageProgress({ phenology }: { phenology: Phenology }): ReactElement {

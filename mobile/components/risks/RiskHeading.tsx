@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LevelChip } from '@/components/ui/LevelChip';
 import { useColors } from '@/contexts/PaletteContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FONTS } from '@/theme/typography';
 import type { RiskEntry } from '@/utils/bulletin/risks';
 
@@ -22,6 +23,7 @@ const SCIENTIFIC_NAMES: Partial<Record<RiskCode, string>> = {
 export function RiskHeading({ entry: { code, risk } }: { entry: RiskEntry }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const scientificName = SCIENTIFIC_NAMES[code];
   return (
     <View style={styles.row}>
@@ -35,7 +37,7 @@ export function RiskHeading({ entry: { code, risk } }: { entry: RiskEntry }): Re
           </AppText>
         )}
       </View>
-      <View accessible style={styles.score}>
+      <View accessible style={isLargeText ? styles.scoreRow : styles.scoreColumn}>
         {risk && (
           <AppText variant="numeral">
             {risk.score}
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   names: { flexGrow: 1, maxWidth: '100%' },
   scientificName: { fontFamily: FONTS.italic },
-  score: { alignItems: 'flex-end' },
+  scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, width: '100%' },
+  scoreColumn: { alignItems: 'flex-end' },
   maxScore: { letterSpacing: 0 },
 });

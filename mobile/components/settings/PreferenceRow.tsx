@@ -87,6 +87,7 @@ const createStyles = (colors: Palette) =>
       alignItems: 'center',
       gap: 12,
       minHeight: 54,
+      paddingVertical: 8,
       borderTopWidth: 1,
       borderColor: colors.border,
     },

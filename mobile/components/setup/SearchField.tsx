@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Palette } from '@/theme/colors';
 import { BUTTON_HEIGHT, CONTROL_RADIUS, SCREEN_PADDING } from '@/theme/metrics';
 import { FONTS, MAX_FONT_SCALE } from '@/theme/typography';
@@ -19,9 +20,10 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.field}>
-      <Icon name="search" color={colors.textCaption} />
+      {!isLargeText && <Icon name="search" color={colors.textCaption} />}
       <TextInput
         role="searchbox"
         aria-label={label}

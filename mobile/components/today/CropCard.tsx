@@ -16,16 +16,16 @@ import { CROP_PICTOGRAMS } from '@/config/pictograms';
 import { useColors } from '@/contexts/PaletteContext';
 import { useProfile } from '@/contexts/ProfileContext';
 import { listSelectedVarieties } from '@/services/profile.service';
-import { formatStageName } from '@/utils/bulletin/phenology';
+import { formatStageName, listPhenology } from '@/utils/bulletin/phenology';
 import { listHighestRisks } from '@/utils/bulletin/risks';
 
 import { GardenMonthSummary } from './GardenMonthSummary';
 
 function formatVarietiesAndStages(bulletin: Bulletin, varieties: Variety[], t: TFunction): string {
   const varietyNames = varieties.map(variety => t(`terms.variety.${variety}`));
-  const stageNames = bulletin.phenology
-    .filter(({ variety }) => varieties.includes(variety))
-    .map(phenology => formatStageName(phenology, t).toLowerCase());
+  const stageNames = listPhenology(bulletin, varieties).map(phenology =>
+    formatStageName(phenology, t).toLowerCase()
+  );
   return compact([varietyNames.join(', '), uniq(stageNames).join(', ')]).join(' · ');
 }
 

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: 8,
+    // Covers the seam under the landscape, whose height is fractional.
     marginTop: -1,
     paddingHorizontal: 16,
     paddingVertical: 14,

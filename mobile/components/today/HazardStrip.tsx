@@ -3,12 +3,13 @@ import type { Bulletin } from '@rugiada/contract';
 import { difference } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { useCurrentTime } from '@/contexts/CurrentTimeContext';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SCREEN_PADDING } from '@/theme/metrics';
 import { isBulletinStale } from '@/utils/bulletin/expiry';
 import { formatIsoDate } from '@/utils/dates';
@@ -23,6 +24,7 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
   const colors = useColors();
   const formatters = useFormatters();
   const currentTime = useCurrentTime();
+  const isLargeText = useIsLargeText();
 
   const hazards = listUpcomingHazards(bulletin, currentTime);
   const unknownTypes = difference(
@@ -44,8 +46,7 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
     })),
   ];
 
-  const [firstTile] = tiles;
-  if (!firstTile && isBulletinStale(bulletin, currentTime)) {
+  if (tiles.length === 0 && isBulletinStale(bulletin, currentTime)) {
     return (
       <Banner
         tone={colors.neutral}
@@ -54,7 +55,7 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
       />
     );
   }
-  if (!firstTile) {
+  if (tiles.length === 0) {
     return (
       <Banner
         tone={colors.success}
@@ -64,9 +65,12 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
       />
     );
   }
-  if (tiles.length === 1) {
-    return <HazardTile {...firstTile} isFullWidth />;
-  }
+
+  const isFullWidth = tiles.length === 1 || isLargeText;
+  const tileElements = tiles.map(tile => (
+    <HazardTile key={`${tile.type} ${tile.caption}`} {...tile} isFullWidth={isFullWidth} />
+  ));
+  if (isFullWidth) return <View style={styles.column}>{tileElements}</View>;
   return (
     <ScrollView
       horizontal
@@ -74,14 +78,13 @@ export function HazardStrip({ bulletin }: { bulletin: Bulletin }): ReactElement 
       style={styles.strip}
       contentContainerStyle={styles.tiles}
     >
-      {tiles.map(tile => (
-        <HazardTile key={`${tile.type} ${tile.caption}`} {...tile} isFullWidth={false} />
-      ))}
+      {tileElements}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { gap: 10 },
   strip: { marginHorizontal: -SCREEN_PADDING },
   tiles: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING },
 });

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/contexts/PaletteContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FONTS } from '@/theme/typography';
 
 import { AppText } from './AppText';
@@ -24,9 +25,10 @@ export function RowContent({
   children,
 }: PropsWithChildren<RowContentProps>): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <RoundIcon name={icon} tone={colors.info} size={34} />
+      {!isLargeText && <RoundIcon name={icon} tone={colors.info} size={34} />}
       <View style={styles.texts}>
         <AppText variant="row" style={styles.label}>
           {label}

@@ -8,13 +8,21 @@ import type { Palette } from '@/theme/colors';
 
 interface ModalOverlayProps extends PropsWithChildren {
   placement: 'center' | 'bottom';
+  /** Stays visible under `children` when they scroll. */
+  footer?: ReactElement;
   onDismiss: () => void;
 }
 
 const PANEL_RADIUS = 20;
+const PANEL_PADDING = 20;
 
 /** A dialog or a bottom sheet over a backdrop. It is open for as long as it is mounted. */
-export function ModalOverlay({ placement, onDismiss, children }: ModalOverlayProps): ReactElement {
+export function ModalOverlay({
+  placement,
+  footer,
+  onDismiss,
+  children,
+}: ModalOverlayProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -39,6 +47,7 @@ export function ModalOverlay({ placement, onDismiss, children }: ModalOverlayPro
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </View>
     </Modal>
@@ -62,5 +71,11 @@ const createStyles = (colors: Palette) =>
       borderTopLeftRadius: PANEL_RADIUS,
       borderTopRightRadius: PANEL_RADIUS,
     },
-    content: { gap: 14, padding: 20 },
+    content: { gap: 14, padding: PANEL_PADDING },
+    footer: {
+      paddingHorizontal: PANEL_PADDING,
+      paddingVertical: 12,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
   });

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 10,
   },
   label: { textDecorationLine: 'underline' },
 });

@@ -6,13 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { countDaysBetween } from '@/utils/dates';
 
 import { DormancyRing } from './DormancyRing';
-
-/** In a narrower window the ring leaves too little room for the Italian overline. */
-const MIN_RING_WINDOW_WIDTH = 260;
 
 interface BudbreakCountdownProps {
   dayCount: number;
@@ -35,7 +32,7 @@ export function BudbreakCountdown(props: BudbreakCountdownProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate } = useFormatters();
-  const isRingVisible = useScaledWindowWidth() >= MIN_RING_WINDOW_WIDTH;
+  const isRingVisible = !useIsLargeText();
   return (
     <View accessible style={styles.row}>
       <View style={styles.texts}>

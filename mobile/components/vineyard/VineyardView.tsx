@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useProfile } from '@/contexts/ProfileContext';
 import { listSelectedVarieties } from '@/services/profile.service';
+import { listPhenology } from '@/utils/bulletin/phenology';
 
 import { CopperLegend } from './CopperLegend';
 import { CopperTable } from './CopperTable';
@@ -23,7 +24,7 @@ interface VineyardViewProps {
 export function VineyardView({ bulletin, copperTableAnchor }: VineyardViewProps): ReactElement {
   const { t } = useTranslation();
   const varieties = listSelectedVarieties(useProfile(), 'vine');
-  const phenology = bulletin.phenology.filter(({ variety }) => varieties.includes(variety));
+  const phenology = listPhenology(bulletin, varieties);
   const hasGrowingVariety = phenology.some(({ stage }) => stage !== 'dormant');
   return (
     <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { CARD_GAP } from '@/theme/metrics';
 
 /** The Copernicus licence requires this credit wherever the dust forecast is displayed. */
 export function DustAttribution(): ReactElement {
@@ -15,5 +16,5 @@ export function DustAttribution(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { marginTop: -14, textAlign: 'center' },
+  text: { marginTop: -CARD_GAP, textAlign: 'center' },
 });

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { CellText } from '@/components/ui/CellText';
 import { Pictogram, type PictogramName } from '@/components/ui/Pictogram';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/contexts/PaletteContext';
@@ -16,8 +15,8 @@ import { FONTS } from '@/theme/typography';
 import { MISSING_VALUE_TEXT } from '@/utils/formatters';
 import { isModelEstimate } from '@/utils/weather/modelEstimate';
 
-import { ConditionIcon } from './ConditionIcon';
-import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
+import { ForecastRowHeading } from './ForecastRowHeading';
+import type { TemperatureRange } from './TemperatureBar';
 
 interface ForecastRowProps {
   day: Omit<ForecastDay, 'source' | 'nightMinimumC'>;
@@ -62,22 +61,7 @@ export function ForecastRow({ day, temperatureScale }: ForecastRowProps): ReactE
       onPress={() => navigation.navigate('HazardDay', { date })}
       style={styles.container}
     >
-      <View style={styles.temperatures}>
-        <CellText variant="label" style={styles.day}>
-          {upperFirst(date === currentDate ? t('common.today') : formatDate(date, 'EEE d'))}
-        </CellText>
-        <ConditionIcon condition={weatherCondition} />
-        <CellText variant="body" style={styles.temperature}>
-          {texts.minimum}
-        </CellText>
-        <TemperatureBar
-          range={tMin !== null && tMax !== null ? { minC: tMin, maxC: tMax } : undefined}
-          scale={temperatureScale}
-        />
-        <CellText variant="label" style={styles.temperature}>
-          {texts.maximum}
-        </CellText>
-      </View>
+      <ForecastRowHeading day={day} temperatureScale={temperatureScale} />
       <View style={styles.measurements}>
         <Measurement icon="water" text={texts.rain} />
         <Measurement icon="weather-windy" text={texts.gusts} />
@@ -94,9 +78,6 @@ export function ForecastRow({ day, temperatureScale }: ForecastRowProps): ReactE
 
 const styles = StyleSheet.create({
   container: { gap: 4, paddingVertical: 10 },
-  temperatures: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  day: { width: 62 },
-  temperature: { width: 32, textAlign: 'right' },
   measurements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   measurement: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   estimate: { marginLeft: 'auto', fontFamily: FONTS.italic },

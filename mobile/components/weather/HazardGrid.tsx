@@ -8,7 +8,7 @@ import { Pictogram } from '@/components/ui/Pictogram';
 import { ALERT_TYPE_PICTOGRAMS } from '@/config/pictograms';
 import { useColors } from '@/contexts/PaletteContext';
 import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
-import { CARD_PADDING, SCREEN_PADDING } from '@/theme/metrics';
+import { CARD_PADDING, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
 import { listDayHazards } from '@/utils/weather/dayHazards';
 
@@ -21,7 +21,6 @@ import {
 } from './hazardGridMetrics';
 
 const NAME_COLUMN_WIDTH = 106;
-const MIN_DAY_COLUMN_WIDTH = 30;
 
 interface HazardGridProps {
   hazards: HazardDay[];
@@ -52,9 +51,9 @@ function HazardNames({ isStacked }: { isStacked: boolean }): ReactElement {
 /** When a name column would leave the days too narrow to tap, each name goes above its row. */
 export function HazardGrid({ hazards, dates }: HazardGridProps): ReactElement {
   const gridWidth = useScaledWindowWidth() - 2 * (SCREEN_PADDING + CARD_PADDING);
-  const hasStackedNames = gridWidth < NAME_COLUMN_WIDTH + dates.length * MIN_DAY_COLUMN_WIDTH;
+  const hasStackedNames = gridWidth < NAME_COLUMN_WIDTH + dates.length * MIN_TOUCH_SIZE;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, hasStackedNames && styles.stackedGrid]}>
       <HazardNames isStacked={hasStackedNames} />
       {dates.map(date => (
         <HazardDayColumn
@@ -70,6 +69,8 @@ export function HazardGrid({ hazards, dates }: HazardGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', marginBottom: 14 },
+  // The negative margins make each of 7 days 44 pt wide in a 360 pt window.
+  stackedGrid: { marginHorizontal: -7 },
   names: { paddingTop: GRID_HEADER_HEIGHT, pointerEvents: 'none' },
   nameColumn: { width: NAME_COLUMN_WIDTH },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -35,16 +35,25 @@ export function getRiskEntry(
   };
 }
 
-/** Returns each risk of `crop` for the variety in which it is highest, highest first. */
+/** Returns a risk for the variety in which it is highest. `varieties` is empty for the garden. */
+export function getHighestRiskEntry(
+  bulletin: Bulletin,
+  code: RiskCode,
+  varieties: readonly Variety[]
+): RiskEntry {
+  const entries = varieties.map(variety => getRiskEntry(bulletin, code, variety));
+  return maxBy(entries, getRank) ?? getRiskEntry(bulletin, code, null);
+}
+
+/** Returns one entry per risk of `crop`, highest first. */
 export function listHighestRisks(
   bulletin: Bulletin,
   crop: Crop,
   varieties: readonly Variety[]
 ): RiskEntry[] {
-  const entries = RISK_CODES_BY_CROP[crop].map(code => {
-    const varietyEntries = varieties.map(variety => getRiskEntry(bulletin, code, variety));
-    return maxBy(varietyEntries, getRank) ?? getRiskEntry(bulletin, code, null);
-  });
+  const entries = RISK_CODES_BY_CROP[crop].map(code =>
+    getHighestRiskEntry(bulletin, code, varieties)
+  );
   return orderBy(entries, [getRank], ['desc']);
 }
 

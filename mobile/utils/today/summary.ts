@@ -12,6 +12,7 @@ import { type CropSelection, listSelectedVarieties } from '@/services/profile.se
 
 import { getHazardUrgency, getRiskUrgency, isSuddenHazard } from './urgency';
 import { isBulletinStale } from '../bulletin/expiry';
+import { listPhenology } from '../bulletin/phenology';
 import { listHighestRisks } from '../bulletin/risks';
 import { type CopperAdvice, isTreatmentSufficient } from '../copper/advice';
 import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
@@ -69,10 +70,7 @@ function findUrgentSummary(
 function getQuietSummary({ bulletin, selection }: SummaryInput): TodaySummary {
   const grapeVarieties = listSelectedVarieties(selection, 'vine');
   const getCountdown = ({ daysToBudbreak }: Phenology): number => daysToBudbreak ?? Infinity;
-  const phenology = minBy(
-    bulletin.phenology.filter(({ variety }) => grapeVarieties.includes(variety)),
-    getCountdown
-  );
+  const phenology = minBy(listPhenology(bulletin, grapeVarieties), getCountdown);
   if (phenology && getCountdown(phenology) <= MAX_COUNTDOWN_DAY_COUNT) {
     return { kind: 'countdown', phenology };
   }
