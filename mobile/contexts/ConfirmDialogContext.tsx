@@ -10,7 +10,7 @@ import { ConfirmDialog, type ConfirmDialogContent } from '@/components/ui/Confir
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 /** `dismiss` is the back button or a tap outside the dialog. */
-export type DialogResult = 'confirm' | 'cancel' | 'dismiss';
+type DialogResult = 'confirm' | 'cancel' | 'dismiss';
 
 type ShowDialog = (content: ConfirmDialogContent) => Promise<DialogResult>;
 
