@@ -15,6 +15,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ALERT_TYPE_PICTOGRAMS } from '@/config/pictograms';
 import { useColors } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useLanguage } from '@/hooks/useLanguage';
 import { isFrostType } from '@/services/alerts/alertTypes';
 import type { InboxEntry } from '@/services/alerts/inbox.service';
@@ -40,16 +41,19 @@ export function AlertRow({
   const { t } = useTranslation();
   const colors = useColors();
   const formatters = useFormatters();
+  const isLargeText = useIsLargeText();
   // The body is the server's text, which cannot be translated after a language change.
   const isInCurrentLanguage = language === useLanguage();
   return (
     <Touchable onPress={onPress}>
       <Card style={[styles.card, !isRead && { borderColor: colors.primary }]}>
         <View style={styles.header}>
-          <RoundIcon
-            name={ALERT_TYPE_PICTOGRAMS[alert.type]}
-            tone={isRead ? colors.neutral : getLevelBannerTone(colors, alert.level)}
-          />
+          {!isLargeText && (
+            <RoundIcon
+              name={ALERT_TYPE_PICTOGRAMS[alert.type]}
+              tone={isRead ? colors.neutral : getLevelBannerTone(colors, alert.level)}
+            />
+          )}
           <View style={styles.titles}>
             <AppText variant="row">{t(`terms.alertType.${alert.type}`)}</AppText>
             <AppText variant="caption">{formatAlertDate(alert, t, formatters)}</AppText>

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useColors } from '@/contexts/PaletteContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { CONTROL_RADIUS } from '@/theme/metrics';
 
 interface WithdrawalCheckboxProps {
@@ -21,13 +22,17 @@ export function WithdrawalCheckbox({
 }: WithdrawalCheckboxProps): ReactElement {
   const { t } = useTranslation();
   const { neutral, primary } = useColors();
+  const isLargeText = useIsLargeText();
   const label = t('reports.deleteData.withdraw', { count: reportCount });
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={[styles.checkbox, { backgroundColor: neutral.background }]}
+      style={[
+        styles.checkbox,
+        !isLargeText && [styles.panel, { backgroundColor: neutral.background }],
+      ]}
     >
       <Icon name={isChecked ? 'checkbox' : 'square-outline'} size={26} color={primary} />
       <View style={styles.texts}>
@@ -41,12 +46,7 @@ export function WithdrawalCheckbox({
 }
 
 const styles = StyleSheet.create({
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: 12,
-    borderRadius: CONTROL_RADIUS,
-  },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  panel: { padding: 12, borderRadius: CONTROL_RADIUS },
   texts: { flex: 1 },
 });
