@@ -7,7 +7,7 @@ import type { ServerDependencies } from '../http/routePlugin';
 import { listRecentReports } from '../reports/recentReports';
 import { applyStationObservations } from '../stations/observations';
 import { type CellStatus, listCellStatuses, registerCells } from '../weather/cellRepository';
-import { getHistoryPeriod } from '../weather/historyPeriod';
+import { getHistoryPeriod, getUtcDate } from '../weather/historyPeriod';
 import type { IngestionService } from '../weather/ingestion.service';
 import { isForecastOutdated } from '../weather/ingestionSchedule';
 import { listWeatherHours } from '../weather/weatherRepository';
@@ -24,11 +24,19 @@ export interface BulletinDependencies extends ServerDependencies {
   ingestion: IngestionService;
 }
 
-async function getCellStatus(
+/** Registers a new cell. A known cell's use is recorded once a day, so most requests only read. */
+async function getOrRegisterCell(
   { clock, database }: BulletinDependencies,
   cellId: string
 ): Promise<CellStatus> {
-  const [cell] = await listCellStatuses(database, [cellId], clock.getCurrentTime());
+  const currentTime = clock.getCurrentTime();
+  const [knownCell] = await listCellStatuses(database, [cellId], currentTime);
+  if (knownCell && getUtcDate(knownCell.lastUsedAt) === getUtcDate(currentTime)) {
+    return knownCell;
+  }
+  const elevationM = findDistrictCell(cellId)?.elevationM ?? null;
+  await registerCells(database, [{ id: cellId, elevationM }], currentTime);
+  const [cell] = await listCellStatuses(database, [cellId], currentTime);
   invariant(cell, 'cellId must be registered');
   return cell;
 }
@@ -48,16 +56,14 @@ async function prepareCell(
   dependencies: BulletinDependencies,
   cellId: string
 ): Promise<CellStatus> {
-  const { clock, database, ingestion } = dependencies;
+  const { clock, ingestion } = dependencies;
   const currentTime = clock.getCurrentTime();
-  const elevationM = findDistrictCell(cellId)?.elevationM ?? null;
-  await registerCells(database, [{ id: cellId, elevationM }], currentTime);
-  const cell = await getCellStatus(dependencies, cellId);
+  const cell = await getOrRegisterCell(dependencies, cellId);
   if (cell.missingDayCount === 0 && !isForecastOutdated(cell.forecastIssuedAt, currentTime)) {
     return cell;
   }
   await waitForRefresh(ingestion, cellId);
-  return getCellStatus(dependencies, cellId);
+  return getOrRegisterCell(dependencies, cellId);
 }
 
 function createUnavailableError(missingData: 'forecast' | 'history'): HttpError {

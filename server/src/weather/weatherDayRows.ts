@@ -4,7 +4,7 @@ import type { Insertable } from 'kysely';
 
 import { getUtcDate } from './historyPeriod';
 import type { HourlyValues, WeatherDayRow, WeatherQuality } from './tables';
-import { createEmptyWeatherHour, type WeatherHour } from './weatherHour';
+import type { WeatherHour } from './weatherHour';
 import { WEATHER_VARIABLES } from './weatherVariables';
 
 const HOUR_INDEXES = range(24);
@@ -70,15 +70,33 @@ export function convertHoursToRows(weather: FetchedWeather): Insertable<WeatherD
   );
 }
 
-export function convertRowToHours(row: StoredDay): WeatherHour[] {
-  const dayStartMs = Date.parse(row.utcDate);
-  const storedVariables = WEATHER_VARIABLES.filter(variable => row[variable] !== null);
-  return HOUR_INDEXES.map(hourIndex => {
-    const hour = createEmptyWeatherHour(dayStartMs + hourIndex * millisecondsInHour);
-    hour.source = row.isAi?.[hourIndex] ? 'ai' : 'numeric';
-    for (const variable of storedVariables) {
-      hour[variable] = row[variable]?.[hourIndex] ?? null;
+/** One object literal is several times faster than assigning the variables in a loop. */
+function createHour(row: StoredDay, dayStartMs: number, hourIndex: number): WeatherHour {
+  return {
+    timeMs: dayStartMs + hourIndex * millisecondsInHour,
+    source: row.isAi?.[hourIndex] ? 'ai' : 'numeric',
+    temperatureC: row.temperatureC?.[hourIndex] ?? null,
+    relativeHumidityPct: row.relativeHumidityPct?.[hourIndex] ?? null,
+    precipitationMm: row.precipitationMm?.[hourIndex] ?? null,
+    windSpeedKmh: row.windSpeedKmh?.[hourIndex] ?? null,
+    windGustKmh: row.windGustKmh?.[hourIndex] ?? null,
+    cloudCoverPct: row.cloudCoverPct?.[hourIndex] ?? null,
+    capeJPerKg: row.capeJPerKg?.[hourIndex] ?? null,
+    weatherCode: row.weatherCode?.[hourIndex] ?? null,
+    freezingLevelM: row.freezingLevelM?.[hourIndex] ?? null,
+    dustUgPerM3: row.dustUgPerM3?.[hourIndex] ?? null,
+    numericTemperatureC: row.numericTemperatureC?.[hourIndex] ?? null,
+    numericPrecipitationMm: row.numericPrecipitationMm?.[hourIndex] ?? null,
+  };
+}
+
+export function convertRowsToHours(rows: StoredDay[]): WeatherHour[] {
+  const hours: WeatherHour[] = [];
+  for (const row of rows) {
+    const dayStartMs = Date.parse(row.utcDate);
+    for (const hourIndex of HOUR_INDEXES) {
+      hours.push(createHour(row, dayStartMs, hourIndex));
     }
-    return hour;
-  });
+  }
+  return hours;
 }

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { UtcDate } from './tables';
 import {
   convertHoursToRows,
-  convertRowToHours,
+  convertRowsToHours,
   type FetchedWeather,
   type StoredDay,
 } from './weatherDayRows';
@@ -62,5 +62,5 @@ export async function listWeatherHours(
     .where('utcDate', '>=', startDate)
     .orderBy('utcDate')
     .execute();
-  return rows.flatMap(row => convertRowToHours(row.day));
+  return convertRowsToHours(rows.map(row => row.day));
 }

@@ -6,7 +6,6 @@ import {
   secondsInDay,
   secondsInHour,
 } from 'date-fns/constants';
-import { castArray } from 'es-toolkit/compat';
 import { z } from 'zod';
 
 import { createEmptyWeatherHour, type WeatherHour } from '../weatherHour';
@@ -46,8 +45,11 @@ const timeSchema = z.union([
   z.iso.datetime({ local: true }).endsWith(':00'),
 ]);
 
+const MIN_ELEVATION_M = -500;
+const MAX_ELEVATION_M = 9_000;
+
 const locationSchema = z.object({
-  elevation: z.number().min(-500).max(9_000).nullable().catch(null),
+  elevation: z.number().min(MIN_ELEVATION_M).max(MAX_ELEVATION_M).nullable().catch(null),
   utc_offset_seconds: z.int().multipleOf(secondsInHour),
   hourly: z.object({ time: z.array(timeSchema) }).catchall(z.array(z.number().nullable())),
 });
@@ -78,7 +80,7 @@ function convertLocation(location: z.infer<typeof locationSchema>): LocationWeat
  */
 export function parseOpenMeteoResponse(body: unknown, locationCount: number): LocationWeather[] {
   const schema = z.array(locationSchema).length(locationCount);
-  return parseProviderBody(schema, castArray(body)).map(convertLocation);
+  return parseProviderBody(schema, Array.isArray(body) ? body : [body]).map(convertLocation);
 }
 
 export function getOpenMeteoErrorReason(body: unknown): string {

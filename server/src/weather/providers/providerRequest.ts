@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { get } from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
 import type { Options as RetryOptions } from 'p-retry';
 import type { z } from 'zod';
 
