@@ -6,16 +6,11 @@ import { text } from 'node:stream/consumers';
 import { retry } from 'es-toolkit';
 
 import { createTestEnvironment } from './testApp';
-import { setUpTestClock } from './testClock';
+import { setUpTestClock, SYSTEM_TIME_NODE_ARGUMENTS } from './testClock';
 import { setUpTestDatabase } from './testDatabase';
 import { setUpTestWeatherApi } from './testWeatherApi';
 
-const NODE_ARGUMENTS = [
-  '--no-warnings',
-  '--import=tsx',
-  '--import=./__tests__/support/setSystemTime.ts',
-  'server/src/main.ts',
-];
+const NODE_ARGUMENTS = ['--import=tsx', ...SYSTEM_TIME_NODE_ARGUMENTS, 'server/src/main.ts'];
 
 const POLLING_OPTIONS = { retries: 4_000, delay: 20 };
 

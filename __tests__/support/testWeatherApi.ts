@@ -39,6 +39,9 @@ export function setUpTestWeatherApi(clock) {
     intercept(interceptor) {
       activeInterceptor = interceptor;
     },
+    failSources(sources) {
+      activeInterceptor = ({ source }) => sources.includes(source) && createErrorResponse(400);
+    },
     reset() {
       weatherApi.requests = [];
       activeInterceptor = undefined;

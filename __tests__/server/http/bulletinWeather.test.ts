@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 
-import { createErrorResponse } from '../../support/testWeatherApi';
 import { BULLETIN_URL, setUpTestWeatherServer } from '../../support/testWeatherServer';
 
 const ZAGAROLO_URL = '/bulletin?lat=41.84&lon=12.83';
@@ -8,16 +7,12 @@ const ZAGAROLO_URL = '/bulletin?lat=41.84&lon=12.83';
 const server = setUpTestWeatherServer('2027-01-15T06:30Z');
 const { clock, weatherApi } = server;
 
-function failSources(sources) {
-  weatherApi.intercept(({ source }) => sources.includes(source) && createErrorResponse(400));
-}
-
 describe('a cell without weather', () => {
   it.each([
     ['forecast', ['icon', 'aifs', 'ifs']],
     ['history', ['history', 'nasa']],
   ])('gets 503 with Retry-After when no provider has its %s', async (missingData, sources) => {
-    failSources(sources);
+    weatherApi.failSources(sources);
 
     const response = await server.app.inject(BULLETIN_URL);
 
@@ -26,7 +21,7 @@ describe('a cell without weather', () => {
   });
 
   it('is served as soon as the provider recovers', async () => {
-    failSources(['icon', 'aifs', 'ifs']);
+    weatherApi.failSources(['icon', 'aifs', 'ifs']);
     await server.app.inject(BULLETIN_URL);
 
     weatherApi.reset();
@@ -35,7 +30,7 @@ describe('a cell without weather', () => {
   });
 
   it('has no dust level when the air-quality API fails', async () => {
-    failSources(['dust']);
+    weatherApi.failSources(['dust']);
 
     const { hazards } = (await server.app.inject(BULLETIN_URL)).json();
 
@@ -67,7 +62,7 @@ describe('a cell with stored weather', () => {
 
   it('keeps its true issue time while the provider fails', async () => {
     clock.setCurrentTime('2027-01-18T06:30Z');
-    failSources(['icon', 'aifs', 'ifs']);
+    weatherApi.failSources(['icon', 'aifs', 'ifs']);
 
     expect((await server.app.inject(BULLETIN_URL)).json()).toMatchObject({
       validDate: '2027-01-18',
@@ -77,7 +72,7 @@ describe('a cell with stored weather', () => {
 
   it('gets 503 once the stored forecast has ended', async () => {
     clock.setCurrentTime('2027-01-30T06:30Z');
-    failSources(['icon', 'aifs', 'ifs']);
+    weatherApi.failSources(['icon', 'aifs', 'ifs']);
 
     expect((await server.app.inject(BULLETIN_URL)).statusCode).toBe(503);
   });
@@ -98,6 +93,17 @@ describe('a cell outside the district', () => {
       expect((await server.app.inject(`/bulletin?${query}`)).statusCode).toBe(200);
     }
   );
+
+  it('records its use on a later day, which postpones its expiry', async () => {
+    await server.app.inject(ZAGAROLO_URL);
+    clock.setCurrentTime('2027-01-16T00:10Z');
+
+    await server.app.inject(ZAGAROLO_URL);
+
+    expect(await server.getCellStatus('4180_1280')).toMatchObject({
+      lastUsedAt: new Date('2027-01-16T00:10Z'),
+    });
+  });
 
   it("does not use the district's daily quota", async () => {
     await server.app.inject(ZAGAROLO_URL);

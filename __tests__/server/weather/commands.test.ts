@@ -1,27 +1,33 @@
 import { getDatabaseUrl } from '@rugiada/dev/server/databases';
-import { systemClock } from '@rugiada/server/clock';
 
 import { startDatabaseProxy } from '../../support/databaseProxy';
 import { runCli } from '../../support/runCli';
 import { createTestEnvironment } from '../../support/testApp';
+import { setUpTestClock, SYSTEM_TIME_NODE_ARGUMENTS } from '../../support/testClock';
 import { setUpTestDatabase } from '../../support/testDatabase';
 import { createErrorResponse, setUpTestWeatherApi } from '../../support/testWeatherApi';
 
+const SYSTEM_TIME = '2027-01-15T06:30Z';
 const SHOW_ARGUMENTS = ['bulletin', 'show', '--lat', '41.26', '--lon', '14.60'];
 
 const storage = setUpTestDatabase();
-// The CLI process uses the system clock.
-const weatherApi = setUpTestWeatherApi(systemClock);
+const weatherApi = setUpTestWeatherApi(setUpTestClock(SYSTEM_TIME));
 
 function runCommand(cliArguments, databaseUrl = storage.databaseUrl) {
-  return runCli(cliArguments, createTestEnvironment(databaseUrl, weatherApi.url));
+  const environment = {
+    ...createTestEnvironment(databaseUrl, weatherApi.url),
+    TEST_SYSTEM_TIME: SYSTEM_TIME,
+  };
+  return runCli(cliArguments, environment, SYSTEM_TIME_NODE_ARGUMENTS);
 }
 
 describe('bulletin show', () => {
   it('prints each risk with its level and the scores of its varieties', async () => {
     expect(await runCommand(SHOW_ARGUMENTS)).toMatchObject({
       exitCode: 0,
-      stdout: expect.stringMatching(/cell 4125_1460.*downy_mildew, [a-z ]+ \(aglianico \d+/s),
+      stdout: expect.stringMatching(
+        /2027-01-15, cell 4125_1460.*downy_mildew, low \(aglianico 0,/s
+      ),
     });
   });
 
@@ -58,6 +64,16 @@ describe('weather ingest', () => {
       stderr: expect.stringMatching(
         /^error: Cannot connect to PostgreSQL at 127\.0\.0\.1:\d+.*\nStart PostgreSQL.*\n$/
       ),
+    });
+  });
+
+  it('names the cause when the migrations cannot be applied', async () => {
+    const databaseUrl = new URL(storage.databaseUrl);
+    databaseUrl.searchParams.set('options', '--search_path=absent_schema');
+
+    expect(await runCommand(['weather', 'ingest'], databaseUrl.href)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^error: Cannot migrate the database: .+\nThe role .+\n$/),
     });
   });
 

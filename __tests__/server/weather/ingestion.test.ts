@@ -56,6 +56,27 @@ describe('on an empty database', () => {
     });
   });
 
+  it('logs a model that returns only nulls', async () => {
+    weatherApi.intercept(
+      ({ source, body }) =>
+        source === 'icon' && { body: replaceHourlyValues(body, { temperature_2m: null }) }
+    );
+
+    await ingestCell();
+
+    expect(server.logLines.map(line => JSON.parse(line).reason)).toEqual([
+      'italia_meteo_arpae_icon_2i: every temperature is null',
+    ]);
+  });
+
+  it('issues a first forecast from AIFS alone', async () => {
+    weatherApi.failSources(['icon', 'ifs']);
+
+    await ingestCell();
+
+    expect((await server.getCellStatus())?.forecastIssuedAt).toEqual(new Date(FIRST_RUN_TIME));
+  });
+
   it('resumes with the cells that a rate limit left out', async () => {
     const cells = DISTRICT_CELLS.slice(0, 52);
     const failure = createErrorResponse(429, 'Hourly API request limit exceeded.');
@@ -71,7 +92,7 @@ describe('on an empty database', () => {
   });
 
   it('fetches only dust again after the air-quality API failed', async () => {
-    weatherApi.intercept(({ source }) => source === 'dust' && createErrorResponse(503));
+    weatherApi.failSources(['dust']);
     await ingestCell();
     weatherApi.reset();
 
@@ -123,6 +144,28 @@ describe('after a complete run', () => {
     expect(weatherApi.listQueries('history')).toMatchObject([
       { start_date: '2027-01-15', end_date: '2027-01-21' },
     ]);
+  });
+
+  it('keeps the issue time of the stored gusts and storms when only AIFS responds', async () => {
+    clock.setCurrentTime(SECOND_RUN_TIME);
+    weatherApi.failSources(['icon', 'ifs']);
+
+    await ingestCell();
+
+    expect((await server.getCellStatus())?.forecastIssuedAt).toEqual(new Date(FIRST_RUN_TIME));
+  });
+
+  it("replaces an older IFS run's dry hour with AIFS's rain when IFS fails", async () => {
+    clock.setCurrentTime(SECOND_RUN_TIME);
+    weatherApi.intercept(({ source, body }) =>
+      source === 'ifs'
+        ? createErrorResponse(503)
+        : { body: replaceHourlyValues(body, { precipitation: 3 }) }
+    );
+
+    await ingestCell();
+
+    expect(await server.getStoredHour(DAY_8_NOON)).toMatchObject({ numericPrecipitationMm: 3 });
   });
 
   it.each([

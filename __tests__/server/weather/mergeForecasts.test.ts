@@ -43,8 +43,8 @@ it("keeps IFS's temperature and rain beside the smoothed values of AIFS", () => 
   });
 });
 
-it('leaves the numeric values null when only AIFS has the hour', () => {
-  const hour = mergeOneHour({ aifs: { temperatureC: 2.4, precipitationMm: 1 } });
+it('leaves the numeric values null for a dry hour that only AIFS has', () => {
+  const hour = mergeOneHour({ aifs: { temperatureC: 2.4, precipitationMm: 0 } });
 
   expect(hour).toMatchObject({ numericTemperatureC: null, numericPrecipitationMm: null });
 });

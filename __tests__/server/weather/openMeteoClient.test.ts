@@ -129,6 +129,14 @@ describe('rate limits', () => {
 
     expect(await getDailyCallCount()).toBe(expectedCallCount);
   });
+
+  it('counts a 400 as one call', async () => {
+    weatherApi.failSources(['icon']);
+
+    await expect(fetchForecast()).rejects.toThrow('HTTP 400');
+
+    expect(await getDailyCallCount()).toBe(1);
+  });
 });
 
 describe('queue', () => {

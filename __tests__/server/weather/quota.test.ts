@@ -53,10 +53,15 @@ it.each([
   expect(await countGrantedCalls(budget, range(0, 800, 10))).toBe(expectedCallCount);
 });
 
-it("leaves the calls of two forecast runs after history's share of the day", async () => {
-  await countGrantedCalls('scheduled_history', range(0, 600, 10));
+it.each([
+  ['scheduled_history', 2_200],
+  ['district_request', 2_100],
+])('leaves the calls of two forecast runs after a day of %s', async (budget, expectedCallCount) => {
+  await countGrantedCalls(budget, range(0, 600, 10));
 
-  expect(await countGrantedCalls('scheduled_forecast', range(600, 900, 10))).toBe(2_200);
+  expect(await countGrantedCalls('scheduled_forecast', range(600, 900, 10))).toBe(
+    expectedCallCount
+  );
 });
 
 it("leaves part of each minute to growers' requests", async () => {

@@ -16,6 +16,7 @@ import type { LocationWeather } from './providers/openMeteoResponse';
 import { ProviderError, QuotaExceededError } from './providers/providerErrors';
 import type { WeatherHour } from './weatherHour';
 import { saveWeather } from './weatherRepository';
+import type { WeatherVariable } from './weatherVariables';
 
 const REQUIRED_FORECAST_HOURS = 48;
 
@@ -26,7 +27,12 @@ async function fetchModel(
   cells: CellStatus[]
 ): Promise<LocationWeather[]> {
   try {
-    return await context.openMeteo.fetchWeather(query, cells, context.forecastBudget);
+    const locations = await context.openMeteo.fetchWeather(query, cells, context.forecastBudget);
+    // Open-Meteo responds to a request for a retired model with status 200 and null values.
+    if (locations.every(({ hours }) => hours.every(hour => hour.temperatureC === null))) {
+      context.listener.onProviderFailure(`${query.model}: every temperature is null`);
+    }
+    return locations;
   } catch (error) {
     if (!(error instanceof ProviderError) || error instanceof QuotaExceededError) {
       throw error;
@@ -36,11 +42,19 @@ async function fetchModel(
   }
 }
 
-function isForecastUsable(hours: WeatherHour[], fetchedAt: Date): boolean {
-  const usableHours = hours.filter(({ timeMs, temperatureC, precipitationMm }) => {
-    const leadHours = (timeMs - fetchedAt.getTime()) / millisecondsInHour;
+/**
+ * AIFS has no gusts or storms. It can be a cell's first forecast, in which they are missing, but it
+ * cannot renew one, whose old gusts and storms would get the new issue time.
+ */
+function isForecastUsable(cell: CellStatus, hours: WeatherHour[], fetchedAt: Date): boolean {
+  const requiredVariables: WeatherVariable[] =
+    cell.forecastIssuedAt === null
+      ? ['temperatureC', 'precipitationMm']
+      : ['numericTemperatureC', 'numericPrecipitationMm'];
+  const usableHours = hours.filter(hour => {
+    const leadHours = (hour.timeMs - fetchedAt.getTime()) / millisecondsInHour;
     const isRequired = leadHours > 0 && leadHours <= REQUIRED_FORECAST_HOURS;
-    return isRequired && temperatureC !== null && precipitationMm !== null;
+    return isRequired && requiredVariables.every(variable => hour[variable] !== null);
   });
   return usableHours.length === REQUIRED_FORECAST_HOURS;
 }
@@ -48,9 +62,12 @@ function isForecastUsable(hours: WeatherHour[], fetchedAt: Date): boolean {
 async function ingestForecast(context: IngestionContext, cells: CellStatus[]): Promise<void> {
   const { clock, database } = context;
   const fetchedAt = clock.getCurrentTime();
-  const iconLocations = await fetchModel(context, ICON_QUERY, cells);
-  const aifsLocations = await fetchModel(context, AIFS_QUERY, cells);
-  const ifsLocations = await fetchModel(context, IFS_QUERY, cells);
+  // Queued together, so that no request of a lower priority is sent between them.
+  const [iconLocations, aifsLocations, ifsLocations] = await Promise.all([
+    fetchModel(context, ICON_QUERY, cells),
+    fetchModel(context, AIFS_QUERY, cells),
+    fetchModel(context, IFS_QUERY, cells),
+  ]);
 
   let usableCellCount = 0;
   for (const [cellIndex, cell] of cells.entries()) {
@@ -63,14 +80,14 @@ async function ingestForecast(context: IngestionContext, cells: CellStatus[]): P
       ifs: ifs?.hours ?? [],
     });
     await saveWeather(database, { cellId: cell.id, hours, fetchedAt, pastDayQuality: 'analysis' });
-    if (isForecastUsable(hours, fetchedAt)) {
+    if (isForecastUsable(cell, hours, fetchedAt)) {
       const elevationM = cell.elevationM ?? (icon ?? aifs ?? ifs)?.elevationM;
       await updateCell(database, cell.id, { elevationM, forecastIssuedAt: fetchedAt });
       usableCellCount += 1;
     }
   }
   if (usableCellCount === 0) {
-    const message = `no model has temperature and rain for the next ${REQUIRED_FORECAST_HOURS} h`;
+    const message = `temperature or rain is missing in the next ${REQUIRED_FORECAST_HOURS} h`;
     throw new ProviderError(message, false);
   }
 }

@@ -1,7 +1,7 @@
 import { chunk, groupBy, invariant, zip } from 'es-toolkit';
 
-import type { CellStatus } from './cellRepository';
-import type { DateRange } from './historyPeriod';
+import { type CellStatus, updateCell } from './cellRepository';
+import { type DateRange, getUtcDate } from './historyPeriod';
 import { type IngestionContext, type IngestionStep, MAX_CELLS_PER_REQUEST } from './ingestionStep';
 import { calculateCallsPerCell, createHistoryQuery } from './providers/openMeteoQueries';
 import { saveWeather } from './weatherRepository';
@@ -13,6 +13,16 @@ function getSharedGap(cells: CellStatus[]): DateRange {
   const historyGap = cells[0]?.historyGap;
   invariant(historyGap, 'cells must have a historyGap');
   return historyGap;
+}
+
+/**
+ * A gap in Open-Meteo's archive can be permanent, and requesting it every hour would exhaust the
+ * quota. Once NASA POWER has filled it, it is requested once a day.
+ */
+function isHistoryDue(cell: CellStatus, currentTime: Date): boolean {
+  const isFetchedToday =
+    cell.historyFetchedAt !== null && getUtcDate(cell.historyFetchedAt) === getUtcDate(currentTime);
+  return cell.missingDayCount > 0 || (cell.historyGap !== null && !isFetchedToday);
 }
 
 /** One request has one date range, so a batch holds only cells with the same gap. */
@@ -32,6 +42,7 @@ async function ingestHistory(context: IngestionContext, cells: CellStatus[]): Pr
   const locations = await openMeteo.fetchWeather(query, cells, historyBudget);
   for (const [cell, { hours }] of zip(cells, locations)) {
     await saveWeather(database, { cellId: cell.id, hours, fetchedAt, pastDayQuality: 'archive' });
+    await updateCell(database, cell.id, { historyFetchedAt: fetchedAt });
   }
 }
 
@@ -49,7 +60,7 @@ async function ingestFallbackHistory(
 /** Also replaces the days that FALLBACK_HISTORY_STEP supplied in an earlier run. */
 export const HISTORY_STEP: IngestionStep = {
   name: 'history',
-  isDue: cell => cell.historyGap !== null,
+  isDue: isHistoryDue,
   createBatches: createHistoryBatches,
   ingestBatch: ingestHistory,
 };

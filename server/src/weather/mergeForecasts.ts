@@ -21,7 +21,9 @@ function mergeHour(
     hour[variable] = icon?.[variable] ?? aifs?.[variable] ?? ifs?.[variable] ?? null;
   }
   hour.numericTemperatureC = icon?.temperatureC ?? ifs?.temperatureC ?? null;
-  hour.numericPrecipitationMm = icon?.precipitationMm ?? ifs?.precipitationMm ?? null;
+  // Null would keep an older run's dry hour, and its copper window, although AIFS now has rain.
+  const aifsRainMm = aifs?.precipitationMm === 0 ? null : aifs?.precipitationMm;
+  hour.numericPrecipitationMm = icon?.precipitationMm ?? ifs?.precipitationMm ?? aifsRainMm ?? null;
 
   if (typeof icon?.temperatureC !== 'number' && typeof aifs?.temperatureC === 'number') {
     hour.source = 'ai';

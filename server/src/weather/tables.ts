@@ -28,6 +28,8 @@ export interface WeatherCellRow {
   /** When a forecast with temperature and rain for the next 48 h was last fetched. */
   forecastIssuedAt: Date | null;
   dustFetchedAt: Date | null;
+  /** When Open-Meteo's history API last responded, even if with missing values. */
+  historyFetchedAt: Date | null;
   lastUsedAt: Date;
 }
 

@@ -12,12 +12,15 @@ import {
   type LocationWeather,
   parseOpenMeteoResponse,
 } from './openMeteoResponse';
-import { isRetryableError, QuotaExceededError } from './providerErrors';
+import { isRetryableError, ProviderError, QuotaExceededError } from './providerErrors';
 import { createRetryOptions, createStatusError, sendProviderRequest } from './providerRequest';
 import { type QuotaBudget, releaseQuota, reserveQuota, suspendRequests } from './quota';
 
 /** A longer wait fails the request, and the next hourly run resumes the work. */
 const MAX_QUOTA_WAIT_MS = 2 * millisecondsInMinute;
+
+/** Open-Meteo counts a 400, as for ICON-2I outside Italy, as one call. */
+const CALLS_PER_REJECTED_REQUEST = 1;
 
 const PRIORITIES: Record<QuotaBudget, number> = {
   district_request: 2,
@@ -82,7 +85,9 @@ export class OpenMeteoClient {
     try {
       return await this.fetchBody(url);
     } catch (error) {
-      await releaseQuota(database, quotaRequest);
+      const isRejected = error instanceof ProviderError && !error.isRetryable;
+      const unusedCallCount = isRejected ? callCount - CALLS_PER_REJECTED_REQUEST : callCount;
+      await releaseQuota(database, { ...quotaRequest, callCount: unusedCallCount });
       throw error;
     }
   }

@@ -20,12 +20,13 @@ type CounterName = (typeof COUNTERS)[number]['name'];
 
 /**
  * Open-Meteo's free tier allows 600 calls a minute, 5,000 an hour and 10,000 a day. Budgets share
- * the counters, so a lower limit leaves the remainder to more urgent requests.
+ * the counters, so a lower limit leaves the remainder to more urgent requests: part of each minute
+ * to growers, and 2,100 calls of each day to the two forecast runs.
  */
 const CALL_LIMITS: Record<QuotaBudget, Partial<Record<CounterName, number>>> = {
   scheduled_forecast: { minute: 420, hour: 4_500, district_day: 7_500 },
   scheduled_history: { minute: 400, hour: 3_300, district_day: 5_300 },
-  district_request: { minute: 500, hour: 4_500, district_day: 6_000 },
+  district_request: { minute: 500, hour: 4_500, district_day: 5_400 },
   outside_request: { minute: 500, hour: 4_500, outside_day: 1_500 },
 };
 
