@@ -1,13 +1,22 @@
 import { STATUS_CODES } from 'node:http';
 
 import type { Problem } from '@rugiada/contract';
-import { get, truncate } from 'es-toolkit/compat';
+import get from 'es-toolkit/compat/get';
+import truncate from 'es-toolkit/compat/truncate';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isDatabaseUnavailableError } from '../database/availability';
 
 const MAX_ECHOED_VALUE_LENGTH = 60;
 const DATABASE_RETRY_AFTER_SECONDS = 10;
+const BODY_MEDIA_TYPES = [
+  'application/json',
+  'multipart/form-data',
+  'application/x-www-form-urlencoded',
+];
+
+/** zod's default message ends with the received type, which the received value replaces. */
+const RECEIVED_TYPE_PATTERN = /, received \w+$/;
 
 /** An error whose message is safe to send to the client. */
 export class HttpError extends Error {
@@ -20,7 +29,7 @@ export class HttpError extends Error {
   }
 }
 
-/** Formats one validation issue, such as `lat must be a decimal number, received "abc"`. */
+/** Formats one validation issue, such as `lat: must be a decimal number, received "abc"`. */
 export function formatValidationIssue(
   path: PropertyKey[],
   message: string,
@@ -30,10 +39,19 @@ export function formatValidationIssue(
   const received = truncate(JSON.stringify(value) ?? 'nothing', {
     length: MAX_ECHOED_VALUE_LENGTH,
   });
-  return `${path.join('.') || 'body'}: ${message}, received ${received}`;
+  const requirement = message.replace(RECEIVED_TYPE_PATTERN, '');
+  return `${path.join('.') || 'body'}: ${requirement}, received ${received}`;
+}
+
+function formatMediaTypeError({ headers, server }: FastifyRequest): string {
+  const acceptedTypes = BODY_MEDIA_TYPES.filter(type => server.hasContentTypeParser(type));
+  return formatValidationIssue(['content-type'], `must be ${acceptedTypes.join(' or ')}`, headers);
 }
 
 function formatClientError(error: FastifyError, request: FastifyRequest): string {
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return formatMediaTypeError(request);
+  }
   if (!error.validation || !error.validationContext) {
     return error.message;
   }
