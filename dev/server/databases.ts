@@ -48,5 +48,10 @@ export async function createDatabase(databaseName: string): Promise<string> {
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await executeAdminStatement(sql`drop database if exists ${sql.id(databaseName)} with (force)`);
+  // `with (force)` fails for a role that is not a superuser while autovacuum is connected.
+  await executeAdminStatement(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${databaseName} and usename = current_user
+  `);
+  await executeAdminStatement(sql`drop database if exists ${sql.id(databaseName)}`);
 }
