@@ -77,6 +77,16 @@ describe('weather ingest', () => {
     });
   });
 
+  it('names a certificate file that does not exist', async () => {
+    const databaseUrl = new URL(storage.databaseUrl);
+    databaseUrl.searchParams.set('sslrootcert', 'absent.crt');
+
+    expect(await runCommand(['weather', 'ingest'], databaseUrl.href)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^error: DATABASE_URL has an invalid parameter: .*absent\.crt/),
+    });
+  });
+
   it('names the fix when the database does not exist', async () => {
     const databaseUrl = getDatabaseUrl('rugiada_test_absent');
 

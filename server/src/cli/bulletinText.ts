@@ -8,6 +8,8 @@ import {
 import Table from 'cli-table3';
 import { compact, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 
+import { getMonth } from '../calendar';
+
 const LEVEL_NAMES: Record<Level, string> = ['low', 'medium', 'high', 'very high'];
 const MISSING_VALUE = 'no data';
 
@@ -67,7 +69,7 @@ function listCopperWindowLines({ treatmentWindows }: Bulletin): string[] {
 }
 
 function listGardenLines({ gardenAdvice, validDate }: Bulletin): string[] {
-  const monthItems = gardenAdvice.filter(item => item.month === Number(validDate.slice(5, 7)));
+  const monthItems = gardenAdvice.filter(item => item.month === getMonth(validDate));
   return Object.entries(groupBy(monthItems, item => item.action)).map(
     ([action, items]) => `${action}: ${uniq(items.map(item => item.cropName)).join(', ')}`
   );

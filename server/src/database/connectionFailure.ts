@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import pg from 'pg';
 
 const DEFAULT_FIX = 'Start PostgreSQL, or set DATABASE_URL to the address of a running server';
@@ -12,7 +13,12 @@ const FIXES_BY_SQLSTATE: Record<string, string> = {
 /** Describes a failed first connection without the password in `databaseUrl`. */
 export function formatConnectionFailure(databaseUrl: string, error: unknown): string {
   const { code = '', message = '' }: Partial<NodeJS.ErrnoException> = Object(error);
-  const { host, port, database } = new pg.Client(databaseUrl);
+  // pg reads the certificate files that the URL names as it parses it.
+  const [, client] = attempt(() => new pg.Client(databaseUrl));
+  if (!client) {
+    return `DATABASE_URL has an invalid parameter: ${message}`;
+  }
+  const { host, port, database } = client;
   // pg reports a missing password without a code.
   const fix = message.startsWith('SASL') ? CREDENTIALS_FIX : FIXES_BY_SQLSTATE[code];
   return (

@@ -1,4 +1,4 @@
-import { addCalendarDays, countDaysBetween, getLocalDate } from '../calendar';
+import { addCalendarDays, countDaysBetween, getLocalDate, getYear } from '../calendar';
 import type { UtcDate } from './tables';
 
 /** Both dates are included. */
@@ -23,7 +23,7 @@ export function countDaysInRange({ startDate, endDate }: DateRange): number {
  * 1 December of the previous year, whose first local hour is on 30 November in UTC.
  */
 export function getHistoryPeriod(currentTime: Date): DateRange {
-  const previousYear = Number(getLocalDate(currentTime).slice(0, 4)) - 1;
+  const previousYear = getYear(getLocalDate(currentTime)) - 1;
   return {
     startDate: `${previousYear}-11-30`,
     endDate: addCalendarDays(getUtcDate(currentTime), -FORECAST_PAST_DAY_COUNT - 1),
