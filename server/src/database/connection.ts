@@ -3,10 +3,11 @@ import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 import { UsageError } from '../errors';
-import { formatConnectionFailure } from './connectionFailure';
 import type { ReportTables } from '../reports/tables';
 import type { StationTables } from '../stations/tables';
 import type { WeatherTables } from '../weather/tables';
+
+import { formatConnectionFailure } from './connectionFailure';
 
 /** Tables and columns are camelCase in TypeScript and snake_case in SQL. */
 export type Database = Kysely<WeatherTables & ReportTables & StationTables>;

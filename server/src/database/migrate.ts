@@ -1,17 +1,16 @@
 import { type Migration, Migrator } from 'kysely';
 
 import { UsageError } from '../errors';
+
 import type { Database } from './connection';
 import * as createWeatherTables from './migrations/001_createWeatherTables';
 import * as createReportTables from './migrations/002_createReportTables';
 import * as createStationTables from './migrations/003_createStationTables';
-import * as addHistoryFetchTime from './migrations/004_addHistoryFetchTime';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001_create_weather_tables': createWeatherTables,
   '002_create_report_tables': createReportTables,
   '003_create_station_tables': createStationTables,
-  '004_add_history_fetch_time': addHistoryFetchTime,
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

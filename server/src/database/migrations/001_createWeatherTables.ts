@@ -7,6 +7,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       elevation_m real,
       forecast_issued_at timestamptz,
       dust_fetched_at timestamptz,
+      history_fetched_at timestamptz,
       last_used_at timestamptz not null
     );
 
