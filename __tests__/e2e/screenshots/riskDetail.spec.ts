@@ -1,8 +1,8 @@
 import { expect, test } from '../support/fixtures';
 
 const STATES = [
-  { name: 'very-high', date: '2027-05-11', code: 'downy_mildew' },
-  { name: 'high-olive', date: '2027-09-15', code: 'olive_fly' },
+  { name: 'high', date: '2027-05-11', code: 'downy_mildew' },
+  { name: 'very-high-olive', date: '2027-09-15', code: 'olive_fly' },
   { name: 'medium', date: '2027-05-11', code: 'berry_moth' },
   { name: 'low', date: '2027-07-20', code: 'botrytis' },
   { name: 'out-of-season', date: '2027-01-15', code: 'powdery_mildew' },

@@ -26,6 +26,21 @@ for (const [name, date] of Object.entries(DATES_BY_NAME)) {
   });
 }
 
+const QUIET_DAYS = [
+  { name: 'winter', date: '2027-01-15', crop: 'vine' },
+  { name: 'budbreak-countdown', date: '2027-03-29', crop: 'vine' },
+  { name: 'olive-only', date: '2027-03-29', crop: 'olive' },
+  { name: 'garden-only', date: '2027-09-15', crop: 'garden' },
+];
+
+for (const { name, date, crop } of QUIET_DAYS) {
+  test(name, async ({ app, page, t }) => {
+    await app.open({ date, profile: { ...THREE_CROP_PROFILE, crops: [crop] } });
+    await expect(page.getByText(t('today.summary.quiet'))).toBeVisible();
+    await app.saveScreenshot(`today-${name}`);
+  });
+}
+
 test('skeleton', async ({ app, page, t }) => {
   await page.route('**/bulletin?*', () => {});
   await app.open();

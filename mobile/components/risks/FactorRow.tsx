@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useColors, useStyles } from '@/contexts/PaletteContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { LEVEL_COLORS, type Palette } from '@/theme/colors';
 
 const THRESHOLD_FRACTION = 0.5;
@@ -28,11 +29,14 @@ export function FactorRow({ factor }: { factor: Factor }): ReactElement {
   const colors = useColors();
   const styles = useStyles(createStyles);
   const { formatQuantity } = useFormatters();
+  const isLargeText = useIsLargeText();
   const statusColor = factor.met ? colors.warning.foreground : colors.textCaption;
   return (
     <View accessible style={styles.factor}>
       <View style={styles.row}>
-        <AppText variant="row">{factor.name}</AppText>
+        <AppText variant="row" style={!isLargeText && styles.name}>
+          {factor.name}
+        </AppText>
         <AppText variant="cardTitle">{formatQuantity(factor.value, factor.unit)}</AppText>
       </View>
       <ProgressBar
@@ -77,5 +81,6 @@ const createStyles = (colors: Palette) =>
       justifyContent: 'space-between',
       columnGap: 12,
     },
+    name: { flex: 1 },
     status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   });

@@ -54,7 +54,7 @@ export function RiskHeading({ entry: { code, risk } }: { entry: RiskEntry }): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  names: { flexGrow: 1, maxWidth: '100%' },
+  names: { flexGrow: 1, flexBasis: '55%' },
   scientificName: { fontFamily: FONTS.italic },
   scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, width: '100%' },
   scoreColumn: { alignItems: 'flex-end' },

@@ -61,6 +61,8 @@ const createStyles = (colors: Palette) =>
     input: {
       flex: 1,
       minWidth: 0,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
       minHeight: BUTTON_HEIGHT,
       paddingHorizontal: 6,
       fontFamily: FONTS.regular,

@@ -32,7 +32,7 @@ export function TodayHeading({ bulletin }: { bulletin: Bulletin }): ReactElement
     <View>
       <View style={styles.titleRow}>
         <AppText variant="title" role="heading" style={styles.title}>
-          {upperFirst(formatDate(currentDate, 'EEEE d MMMM'))}
+          {upperFirst(formatDate(currentDate, 'EEEE d\u00a0MMMM'))}
         </AppText>
         <ShareButton bulletin={bulletin} />
       </View>

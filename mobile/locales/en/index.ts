@@ -1,4 +1,5 @@
 import type { ITALIAN_TRANSLATIONS } from '../it';
+
 import about from './about.json';
 import alerts from './alerts.json';
 import bulletin from './bulletin.json';
