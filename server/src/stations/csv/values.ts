@@ -1,7 +1,8 @@
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import { LRUCache } from 'lru-cache';
 
 import { findRangeError } from '../validation';
+
 import { normalizeLabel, type ValueColumn } from './columns';
 
 /** A valid value, or else an empty or rejected field. */
