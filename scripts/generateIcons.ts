@@ -14,15 +14,13 @@ const ADAPTIVE_MARK_SIZE_PX = 460;
 /** Centres the gold logo mark on a transparent square. */
 function renderMark(imageSizePx: number, markSizePx: number): Sharp {
   const marginPx = (imageSizePx - markSizePx) / 2;
-  return sharp(path.join(IMAGE_DIRECTORY, 'logoMark.svg'))
-    .resize(markSizePx)
-    .extend({
-      top: marginPx,
-      bottom: marginPx,
-      left: marginPx,
-      right: marginPx,
-      background: 'transparent',
-    });
+  return sharp(path.join(IMAGE_DIRECTORY, 'logoMark.svg')).resize(markSizePx).extend({
+    top: marginPx,
+    bottom: marginPx,
+    left: marginPx,
+    right: marginPx,
+    background: 'transparent',
+  });
 }
 
 /** Android reads only the alpha channel of a themed icon or a notification icon. */

@@ -5,9 +5,10 @@ import { Command, Option } from 'commander';
 import Fastify from 'fastify';
 import pretty from 'pino-pretty';
 
-import { createPortOption } from './portOption';
 import { prepareDevDatabase } from '../server/devDatabase';
 import { type DevServer, startDevServer } from '../server/devServer';
+
+import { createPortOption } from './portOption';
 
 /** A phone on the same network has to reach the server. */
 const ALL_INTERFACES_HOST = '0.0.0.0';

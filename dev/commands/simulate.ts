@@ -5,8 +5,9 @@ import { Argument, Command } from 'commander';
 import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 
-import { createPortOption } from './portOption';
 import { FAULT_MODES, type FaultMode, SLOW_RESPONSE_DELAY_MS } from '../server/faultInjection';
+
+import { createPortOption } from './portOption';
 
 const FAULT_MESSAGES: Record<FaultMode, string> = {
   fail: 'The server now responds with status 500.',

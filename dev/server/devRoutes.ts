@@ -4,8 +4,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { DevPush, DevSession } from '../protocol';
-import { createFrostAlert } from './simulatedAlerts';
 import { registerFakeWeatherRoutes } from '../weather/fakeWeatherRoutes';
+
+import { createFrostAlert } from './simulatedAlerts';
 
 const FAKE_WEATHER_PREFIX = '/dev/weather';
 

@@ -8,12 +8,13 @@ import { migrateDatabase } from '@rugiada/server/database/migrate';
 import { startScheduledJobs } from '@rugiada/server/scheduledJobs';
 import type { DestinationStream } from 'pino';
 
-import { registerDevRoutes } from './devRoutes';
-import { addFaultInjection } from './faultInjection';
-import { createSimulatedClock } from './simulatedClock';
 import { insertSampleReports } from '../reports/sampleReports';
 import { createFakeWeatherApi } from '../weather/fakeWeatherRoutes';
 import { createProviderEnvironment } from '../weather/providerEnvironment';
+
+import { registerDevRoutes } from './devRoutes';
+import { addFaultInjection } from './faultInjection';
+import { createSimulatedClock } from './simulatedClock';
 
 const LOOPBACK_HOST = '127.0.0.1';
 

@@ -5,8 +5,9 @@ import path from 'node:path';
 import { uniqBy } from 'es-toolkit';
 import { AndroidConfig, type AndroidManifest, type InfoPlist } from 'expo/config-plugins';
 
-import { REPOSITORY_DIRECTORY, runExpo } from './expoCli';
 import mobilePackage from '../../mobile/package.json';
+
+import { REPOSITORY_DIRECTORY, runExpo } from './expoCli';
 
 const EXPECTED_NATIVE_CONFIG = {
   androidPermissions: [

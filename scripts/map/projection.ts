@@ -2,8 +2,9 @@ import { range } from 'es-toolkit';
 import type { Position as GeoJsonPosition } from 'geojson';
 import type { BBox } from 'rbush';
 
-import { TILE_SIZE_PX, type TileCoordinates } from './tileGrid';
 import { MAP_BOUNDS } from '../../mobile/components/map/mapBounds';
+
+import { TILE_SIZE_PX, type TileCoordinates } from './tileGrid';
 
 /** Web Mercator, from 0 to 1, with the origin at the north-west corner of the world. */
 export interface WorldPoint {

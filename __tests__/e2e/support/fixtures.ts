@@ -4,9 +4,10 @@ import { createInstance } from 'i18next';
 import { ENGLISH_TRANSLATIONS } from '@/locales/en';
 import { ITALIAN_TRANSLATIONS } from '@/locales/it';
 
+import { createProfileFixture } from '../../support/mobile/bulletinFixtures';
+
 import { saveScreenshot } from './screenshot';
 import { createServerPool } from './serverPool';
-import { createProfileFixture } from '../../support/mobile/bulletinFixtures';
 
 export { expect } from '@playwright/test';
 

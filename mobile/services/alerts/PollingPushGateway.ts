@@ -1,6 +1,7 @@
 import type { Position } from '@rugiada/contract';
 
 import { findCachedBulletin } from '../bulletin.service';
+
 import type { MessageHandler, PushGateway, PushGatewayDependencies } from './alertAdapters';
 import { type AlertRecord, createAlertRecord, isDuplicateRecord } from './alertRecord';
 import { isFrostType } from './alertTypes';

@@ -3,6 +3,7 @@ import type { Alert } from '@rugiada/contract';
 import type { BulletinService } from '../bulletin.service';
 import type { LocalizationService } from '../localization.service';
 import type { ProfileStore } from '../profile.service';
+
 import type { AlertRecord } from './alertRecord';
 
 /** While `requestable`, the system can prompt. After `denied`, only its settings can grant. */

@@ -9,6 +9,7 @@ import type { BulletinService } from '../bulletin.service';
 import type { LocalizationService } from '../localization.service';
 import type { FarmProfile, ProfileStore } from '../profile.service';
 import { createStoredListSchema, type StorageService, type StoredValue } from '../storage.service';
+
 import { createDeliveryService } from './delivery.service';
 import { createInboxService, type InboxService } from './inbox.service';
 import { type NotificationPreference, notificationPreferenceSchema } from './notificationRules';

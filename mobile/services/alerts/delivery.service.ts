@@ -6,6 +6,7 @@ import { type BulletinService, findCachedBulletin } from '../bulletin.service';
 import type { LocalizationService } from '../localization.service';
 import type { FarmProfile } from '../profile.service';
 import type { StoredValue } from '../storage.service';
+
 import type { NotificationAdapter } from './alertAdapters';
 import { createAlertRecord } from './alertRecord';
 import { isFrostType } from './alertTypes';

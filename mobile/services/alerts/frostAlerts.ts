@@ -5,6 +5,7 @@ import { createFormatters } from '@/utils/formatters';
 
 import type { LocalizationService } from '../localization.service';
 import type { CropSelection } from '../profile.service';
+
 import { isFrostType } from './alertTypes';
 import { listFrostNights } from './frostNights';
 

@@ -6,6 +6,7 @@ import type { Clock } from '@/device/adapters';
 import type { LocalizationService } from '../localization.service';
 import type { FarmProfile, ProfileStore } from '../profile.service';
 import { createStoredListSchema, type StorageService, type StoredValue } from '../storage.service';
+
 import {
   type AlertRecord,
   alertRecordSchema,

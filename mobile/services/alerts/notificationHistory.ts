@@ -3,6 +3,7 @@ import { unionBy } from 'es-toolkit';
 import type { Clock } from '@/device/adapters';
 
 import { createStoredListSchema, type StorageService } from '../storage.service';
+
 import {
   type AlertRecord,
   alertRecordSchema,

@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { z } from 'zod';
 
 import { type CropSelection, listSelectedVarieties } from '../profile.service';
+
 import { type AlertRecord, calculateIntervalDays } from './alertRecord';
 import { getNotificationType, isUrgentType, notificationTypeSchema } from './alertTypes';
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Clock } from '@/device/adapters';
 
 import { createStoredListSchema, type StorageService } from '../storage.service';
+
 import type { LocalNotification, NotificationAdapter } from './alertAdapters';
 import { type AlertRecord, alertRecordSchema, getRecordId } from './alertRecord';
 import { getNotificationType, isFrostType } from './alertTypes';

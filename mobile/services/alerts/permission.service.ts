@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalizationService } from '../localization.service';
 import type { ProfileStore } from '../profile.service';
 import type { StorageService, StoredValue } from '../storage.service';
+
 import {
   NOTIFICATION_PERMISSIONS,
   type NotificationAdapter,

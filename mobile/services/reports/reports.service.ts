@@ -8,11 +8,12 @@ import { difference } from 'es-toolkit';
 
 import type { Adapters } from '@/device/adapters';
 
+import type { StorageService, StoredValue } from '../storage.service';
+
 import { createReportApi } from './reportApi';
 import { createReportQueue, type ReportQueue } from './reportQueue';
 import { createReportStore, type FieldReport, type ReportState } from './reportStore';
 import { resetAttempts } from './retryPolicy';
-import type { StorageService, StoredValue } from '../storage.service';
 
 interface ReportDraft extends ReportContent, Pick<FieldReport, 'localId' | 'photoUri'> {
   position: Position;

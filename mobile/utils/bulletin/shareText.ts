@@ -10,12 +10,13 @@ import type { TFunction } from 'i18next';
 
 import { type FarmProfile, listSelectedVarieties } from '@/services/profile.service';
 
-import { isBulletinStale } from './expiry';
 import { formatIsoDate } from '../dates';
 import type { Formatters } from '../formatters';
-import { listHighestRisks } from './risks';
 import { formatHazardTiming } from '../weather/hazardTiming';
 import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
+
+import { isBulletinStale } from './expiry';
+import { listHighestRisks } from './risks';
 
 interface ShareContext {
   bulletin: Bulletin;

@@ -5,9 +5,10 @@ import {
   type TreatmentWindow,
 } from '@rugiada/contract';
 
-import { type CopperProtection, isProtectionActive, type RecordedProtection } from './protection';
 import { hasWindowEnded } from '../bulletin/expiry';
 import { countDaysBetween, formatIsoDate } from '../dates';
+
+import { type CopperProtection, isProtectionActive, type RecordedProtection } from './protection';
 import { findBestWindow } from './windows';
 
 /** Assumed. A deposit this recent and this intact gains nothing from a second treatment. */

@@ -1,9 +1,10 @@
 import type { TreatmentWindow } from '@rugiada/contract';
 import type { TFunction } from 'i18next';
 
-import type { CopperAdvice } from './advice';
 import { addCalendarDays } from '../dates';
 import type { Formatters } from '../formatters';
+
+import type { CopperAdvice } from './advice';
 
 interface AdviceText {
   /** Undefined without a recorded treatment, when the bulletin's own instruction applies. */

@@ -10,12 +10,13 @@ import { minBy, orderBy } from 'es-toolkit';
 
 import { type CropSelection, listSelectedVarieties } from '@/services/profile.service';
 
-import { getHazardUrgency, getRiskUrgency, isSuddenHazard } from './urgency';
 import { isBulletinStale } from '../bulletin/expiry';
 import { listPhenology } from '../bulletin/phenology';
 import { listHighestRisks } from '../bulletin/risks';
 import { type CopperAdvice, isTreatmentSufficient } from '../copper/advice';
 import { listUnknownHazardTypes, listUpcomingHazards } from '../weather/upcomingHazards';
+
+import { getHazardUrgency, getRiskUrgency, isSuddenHazard } from './urgency';
 
 /** An earlier countdown is less useful than the season's task. */
 const MAX_COUNTDOWN_DAY_COUNT = 30;

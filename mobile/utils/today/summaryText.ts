@@ -4,8 +4,9 @@ import type { TFunction } from 'i18next';
 import { isTreatmentSufficient } from '../copper/advice';
 import { formatCopperAdvice } from '../copper/adviceText';
 import type { Formatters } from '../formatters';
-import type { TodaySummary } from './summary';
 import { formatHazardTiming } from '../weather/hazardTiming';
+
+import type { TodaySummary } from './summary';
 
 export interface SummaryText {
   overline: string;

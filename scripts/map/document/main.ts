@@ -5,11 +5,12 @@ import { control, latLngBounds, Map as LeafletMap } from 'leaflet';
 import { MAP_BOUNDS } from '@/components/map/mapBounds';
 import type { MapColors } from '@/components/map/mapMessages';
 
+import { DETAIL_ZOOM, MAX_ZOOM, MIN_ZOOM } from '../tileGrid';
+
 import { addCommandListener, sendEvent } from './bridge';
 import { addLabels } from './labels';
 import { addPin } from './pin';
 import { createTileLayer } from './tileLayer';
-import { DETAIL_ZOOM, MAX_ZOOM, MIN_ZOOM } from '../tileGrid';
 
 const BOUNDS = latLngBounds(
   [MAP_BOUNDS.south, MAP_BOUNDS.west],

@@ -1,8 +1,9 @@
 import type { Position } from '@rugiada/contract';
 import { divIcon, type Map as LeafletMap, marker } from 'leaflet';
 
-import { sendEvent } from './bridge';
 import { DETAIL_ZOOM, OVERVIEW_ZOOM } from '../tileGrid';
+
+import { sendEvent } from './bridge';
 
 const PIN_WIDTH_PX = 44;
 const PIN_HEIGHT_PX = 54;

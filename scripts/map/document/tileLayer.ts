@@ -1,8 +1,9 @@
 import { memoize } from 'es-toolkit';
 import { type Coords, type DoneCallback, DomUtil, GridLayer, type LatLngBounds } from 'leaflet';
 
-import { addCommandListener, sendEvent } from './bridge';
 import { DETAIL_ZOOM, getTileKey, listStoredTiles, OVERVIEW_ZOOM } from '../tileGrid';
+
+import { addCommandListener, sendEvent } from './bridge';
 
 const resolversByTileKey = new Map<string, (imageUrl: string | null) => void>();
 

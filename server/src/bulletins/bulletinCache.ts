@@ -3,9 +3,10 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
 import type { Clock } from '../clock';
-import { listAlerts } from './alerts';
 import { isDatabaseUnavailableError } from '../database/availability';
 import { type CompressedJson, compressJson } from '../http/compressedJson';
+
+import { listAlerts } from './alerts';
 
 /** About 13 KB each. The district has 514: 257 cells in two languages. */
 const MAX_ENTRY_COUNT = 2_000;

@@ -1,7 +1,6 @@
 import { type Bulletin, findDistrictCell, getCellCenter, type Language } from '@rugiada/contract';
 import { invariant, TimeoutError, withTimeout } from 'es-toolkit';
 
-import { createBulletin } from './createBulletin';
 import { HttpError } from '../http/problems';
 import type { ServerDependencies } from '../http/routePlugin';
 import { listRecentReports } from '../reports/recentReports';
@@ -11,6 +10,8 @@ import { getHistoryPeriod, getUtcDate } from '../weather/historyPeriod';
 import type { IngestionService } from '../weather/ingestion.service';
 import { isForecastOutdated } from '../weather/ingestionSchedule';
 import { listWeatherHours } from '../weather/weatherRepository';
+
+import { createBulletin } from './createBulletin';
 
 /** Leaves time to respond within the app's 15 s timeout. */
 const MAX_REFRESH_WAIT_MS = 8_000;

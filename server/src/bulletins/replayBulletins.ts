@@ -8,9 +8,10 @@ import {
 import { memoize } from 'es-toolkit';
 
 import { getLocalTimeMs, listDates, type LocalDate } from '../calendar';
-import { createBulletin } from './createBulletin';
 import { getHistoryStartDate } from '../models/weather/timeline';
 import type { WeatherHour } from '../weather/weatherHour';
+
+import { createBulletin } from './createBulletin';
 
 /** 05:30, the time of the server's morning ingestion. */
 const MORNING_ISSUE_HOUR = 5.5;

@@ -6,11 +6,12 @@ import {
 } from '@rugiada/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 
+import { runWithDatabaseTimeout } from '../database/availability';
+import { sendCompressedJson } from '../http/compressedJson';
+
 import { createBulletinCache } from './bulletinCache';
 import { type BulletinDependencies, loadBulletin } from './loadBulletin';
 import { createOutsideCellLimit } from './outsideCellLimit';
-import { runWithDatabaseTimeout } from '../database/availability';
-import { sendCompressedJson } from '../http/compressedJson';
 
 const ROUTES = [
   { name: 'bulletin', summary: "Get a position's bulletin", responseSchema: bulletinSchema },

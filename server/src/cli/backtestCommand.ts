@@ -6,6 +6,10 @@ import { Command } from 'commander';
 import { replayBulletins } from '../bulletins/replayBulletins';
 import { getLocalDate, type LocalDate } from '../calendar';
 import { UsageError } from '../errors';
+import type { WeatherCsvOptions } from '../stations/csv/parseWeatherCsv';
+import { readHourlyWeatherFile } from '../stations/csv/readHourlyWeatherFile';
+import type { WeatherHour } from '../weather/weatherHour';
+
 import { formatLevelTable } from './backtestTable';
 import {
   createDateOrderOption,
@@ -14,9 +18,6 @@ import {
   createLongitudeOption,
   parseDateArgument,
 } from './options';
-import type { WeatherCsvOptions } from '../stations/csv/parseWeatherCsv';
-import { readHourlyWeatherFile } from '../stations/csv/readHourlyWeatherFile';
-import type { WeatherHour } from '../weather/weatherHour';
 
 interface BacktestOptions extends Position, WeatherCsvOptions {
   from: LocalDate;

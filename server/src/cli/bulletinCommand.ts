@@ -3,12 +3,13 @@ import { Command } from 'commander';
 
 import { loadBulletin } from '../bulletins/loadBulletin';
 import { UsageError } from '../errors';
-import { formatBulletinText } from './bulletinText';
-import { createLanguageOption, createLatitudeOption, createLongitudeOption } from './options';
-import { runWithDependencies } from './runWithDependencies';
 import { HttpError } from '../http/problems';
 import type { ServerDependencies } from '../http/routePlugin';
 import { IngestionService } from '../weather/ingestion.service';
+
+import { formatBulletinText } from './bulletinText';
+import { createLanguageOption, createLatitudeOption, createLongitudeOption } from './options';
+import { runWithDependencies } from './runWithDependencies';
 
 interface ShowOptions extends Position {
   lang: Language;

@@ -3,12 +3,13 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { UsageError } from '../errors';
-import { createArgumentParser, parseDateArgument } from './options';
-import { runWithDependencies } from './runWithDependencies';
 import { deleteReportsByPublicId } from '../reports/deletion';
 import { exportReports } from '../reports/export';
 import type { ReportPeriod } from '../reports/periodQuery';
 import { summarizeReports, type SummaryRow } from '../reports/summary';
+
+import { createArgumentParser, parseDateArgument } from './options';
+import { runWithDependencies } from './runWithDependencies';
 
 const SUMMARY_COLUMNS = [
   { title: 'Week of', width: 10 },

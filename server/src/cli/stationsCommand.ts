@@ -5,13 +5,6 @@ import { z } from 'zod';
 
 import { systemClock } from '../clock';
 import { UsageError } from '../errors';
-import {
-  createArgumentParser,
-  createDateOrderOption,
-  createLatitudeOption,
-  createLongitudeOption,
-} from './options';
-import { runWithDependencies } from './runWithDependencies';
 import { formatHourlyCsv, formatImportSummary } from '../stations/csv/formatting';
 import { readHourlyWeatherFile } from '../stations/csv/readHourlyWeatherFile';
 import { importReadings } from '../stations/importReadings';
@@ -29,6 +22,14 @@ import {
 import type { DateOrder } from '../stations/timestamps';
 import { ECOWITT_PATH_PREFIX, WUNDERGROUND_PATH } from '../stations/uploads/paths';
 import { isInFuture } from '../stations/validation';
+
+import {
+  createArgumentParser,
+  createDateOrderOption,
+  createLatitudeOption,
+  createLongitudeOption,
+} from './options';
+import { runWithDependencies } from './runWithDependencies';
 
 interface AddOptions extends Position {
   name: string;

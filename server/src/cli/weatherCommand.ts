@@ -2,9 +2,10 @@ import { DISTRICT_CELLS } from '@rugiada/contract';
 import { Command } from 'commander';
 
 import { UsageError } from '../errors';
-import { runWithDependencies } from './runWithDependencies';
 import type { ServerDependencies } from '../http/routePlugin';
 import { IngestionService } from '../weather/ingestion.service';
+
+import { runWithDependencies } from './runWithDependencies';
 
 async function ingestDistrict(dependencies: ServerDependencies): Promise<void> {
   console.log(

@@ -2,10 +2,11 @@ import { DISTRICT_CELLS } from '@rugiada/contract';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { z } from 'zod';
 
-import type { RoutePlugin } from './routePlugin';
 import { runWithDatabaseTimeout } from '../database/availability';
 import type { Database } from '../database/connection';
 import { isForecastOutdated } from '../weather/ingestionSchedule';
+
+import type { RoutePlugin } from './routePlugin';
 
 const healthSchema = z.object({
   status: z.enum(['ok', 'degraded']).describe('degraded when outdatedCellCount is above 0.'),

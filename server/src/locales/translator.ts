@@ -3,6 +3,7 @@ import { mapValues, memoize, upperFirst } from 'es-toolkit';
 import { createInstance } from 'i18next';
 
 import { addCalendarDays, type LocalDate } from '../calendar';
+
 import { englishMessages } from './en';
 import { italianMessages } from './it';
 import type { MessageKey } from './messageKeys';

@@ -1,6 +1,7 @@
 import { memoize, sumBy } from 'es-toolkit';
 
 import { getDayOfYear, getMonth, getYear, listYearDates, type LocalDate } from '../calendar';
+
 import { getClimateNormal } from './climateNormals';
 import type { WeatherDay } from './weather/timeline';
 

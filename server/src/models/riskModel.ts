@@ -2,6 +2,7 @@ import { type Factor, MIN_SCORE_BY_LEVEL } from '@rugiada/contract';
 
 import type { LocalDate } from '../calendar';
 import type { FactorId, RiskReason } from '../locales/messageKeys';
+
 import type { WeatherDay } from './weather/timeline';
 
 export const [, MIN_MEDIUM_SCORE, MIN_HIGH_SCORE] = MIN_SCORE_BY_LEVEL;

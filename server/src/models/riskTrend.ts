@@ -2,6 +2,7 @@ import { getRiskLevel, type Level, MAX_SCORE, MIN_ACTION_LEVEL } from '@rugiada/
 import { maxBy } from 'es-toolkit';
 
 import type { LocalDate } from '../calendar';
+
 import type { RiskAssessment, RiskModel } from './riskModel';
 import type { WeatherDay } from './weather/timeline';
 

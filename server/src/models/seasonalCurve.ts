@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar';
+
 import { interpolateCurve } from './interpolate';
 import { countDaysSincePhase, type Phase, type Season } from './season';
 

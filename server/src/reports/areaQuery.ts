@@ -3,8 +3,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
-import type { ReportTables } from './tables';
 import type { Database } from '../database/connection';
+
+import type { ReportTables } from './tables';
 
 /** The equatorial radius, which `calculateDistanceKm` also uses. */
 const EARTH_RADIUS_KM = 6378.137;

@@ -7,6 +7,7 @@ import { type Options, stringify } from 'csv-stringify';
 
 import type { Database } from '../database/connection';
 import { UsageError } from '../errors';
+
 import { type ReportPeriod, selectReportsInPeriod } from './periodQuery';
 import type { ReportRow } from './tables';
 

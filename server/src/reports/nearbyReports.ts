@@ -1,8 +1,9 @@
 import { calculateDistanceKm, type NearbyReport } from '@rugiada/contract';
 import { round } from 'es-toolkit';
 
-import { type ReportArea, selectReportsInArea } from './areaQuery';
 import type { Database } from '../database/connection';
+
+import { type ReportArea, selectReportsInArea } from './areaQuery';
 
 export const MAX_NEARBY_REPORT_COUNT = 200;
 

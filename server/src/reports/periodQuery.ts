@@ -1,8 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { getLocalTimeMs, type LocalDate } from '../calendar';
-import type { ReportTables } from './tables';
 import type { Database } from '../database/connection';
+
+import type { ReportTables } from './tables';
 
 /** Inclusive dates of observation. An absent date leaves that end open. */
 export interface ReportPeriod {

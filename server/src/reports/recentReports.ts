@@ -1,8 +1,9 @@
 import { NEARBY_DAY_COUNT, NEARBY_RADIUS_KM, type Position } from '@rugiada/contract';
 
-import { selectReportsInArea } from './areaQuery';
 import type { RecentReport } from '../bulletins/bulletinInput';
 import type { Database } from '../database/connection';
+
+import { selectReportsInArea } from './areaQuery';
 
 const GROUP_COLUMNS = ['lat', 'lon', 'category', 'crop', 'suspectedRiskCode', 'severity'] as const;
 

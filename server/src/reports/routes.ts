@@ -9,11 +9,12 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import type { RoutePlugin } from '../http/routePlugin';
+
 import { deleteReportByServerId } from './deletion';
 import { MULTIPART_OPTIONS, readMultipartBody } from './multipartBody';
 import { listNearbyReports, MAX_NEARBY_REPORT_COUNT } from './nearbyReports';
 import { submitReport } from './submission';
-import type { RoutePlugin } from '../http/routePlugin';
 
 const PHOTO_DECORATOR = 'photo';
 

@@ -5,12 +5,13 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
 
-import { incrementDailyPhotoTotal, incrementDailyReportCount } from './dailyLimits';
-import { reencodePhoto } from './photo';
-import type { ReportRow } from './tables';
 import type { Database } from '../database/connection';
 import { formatValidationIssue, HttpError } from '../http/problems';
 import type { ServerDependencies } from '../http/routePlugin';
+
+import { incrementDailyPhotoTotal, incrementDailyReportCount } from './dailyLimits';
+import { reencodePhoto } from './photo';
+import type { ReportRow } from './tables';
 
 /** How long a report can stay queued on an offline phone. */
 const MAX_REPORT_AGE_DAYS = 60;

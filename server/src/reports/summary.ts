@@ -2,8 +2,9 @@ import type { Crop, PestCode, ReportCategory, ReportSeverity } from '@rugiada/co
 import { sql } from 'kysely';
 
 import { DISTRICT_TIME_ZONE, type LocalDate } from '../calendar';
-import { type ReportPeriod, selectReportsInPeriod } from './periodQuery';
 import type { Database } from '../database/connection';
+
+import { type ReportPeriod, selectReportsInPeriod } from './periodQuery';
 
 export interface SummaryRow {
   /** A Monday. */

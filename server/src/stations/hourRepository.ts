@@ -1,8 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { STATION_VARIABLES, type StationHour, type StationVariable } from './readings';
 import type { Database } from '../database/connection';
+
+import { STATION_VARIABLES, type StationHour, type StationVariable } from './readings';
 
 /** Chooses between two values of a variable when both cover only part of the hour. */
 type PartialValueSelector = (

@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection';
+
 import type { WeatherCsv } from './csv/parseWeatherCsv';
 import { saveStationHours } from './hourRepository';
 import { selectMoreSevereValue } from './readings';

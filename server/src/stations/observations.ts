@@ -1,5 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
+import type { Database } from '../database/connection';
+import { getLowestTemperatureC, getNumericRainMm } from '../models/weather/hourlySeries';
+import { createEmptyWeatherHour, type WeatherHour } from '../weather/weatherHour';
+
 import { getHourEndMs } from './aggregation';
 import { listStationHours } from './hourRepository';
 import {
@@ -11,9 +15,6 @@ import {
 import { clearFaultyValues } from './sensorFaults';
 import { calculateCellDistanceKm, type Cell, isCellServed } from './servedCells';
 import { listStations, type Station } from './stationRepository';
-import type { Database } from '../database/connection';
-import { getLowestTemperatureC, getNumericRainMm } from '../models/weather/hourlySeries';
-import { createEmptyWeatherHour, type WeatherHour } from '../weather/weatherHour';
 
 /** Bounds the work of one bulletin. The second station only fills the gaps of the nearest. */
 const MAX_STATIONS_PER_CELL = 2;

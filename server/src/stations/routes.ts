@@ -2,9 +2,10 @@ import formBody from '@fastify/formbody';
 import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 
-import { findStationIdByToken } from './stationRepository';
 import { formatValidationIssue, HttpError } from '../http/problems';
 import type { RoutePlugin, ServerDependencies } from '../http/routePlugin';
+
+import { findStationIdByToken } from './stationRepository';
 import {
   parseUploadTimeMs,
   parseUploadValues,

@@ -1,3 +1,5 @@
+import type { WeatherHour } from '../weather/weatherHour';
+
 import { getRainDayIndex } from './rainDay';
 import {
   roundValue,
@@ -6,7 +8,6 @@ import {
   type StationVariable,
 } from './readings';
 import { isTemperatureOutlier } from './validation';
-import type { WeatherHour } from '../weather/weatherHour';
 
 type HoursByTime = ReadonlyMap<number, WeatherHour>;
 

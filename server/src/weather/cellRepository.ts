@@ -1,8 +1,9 @@
 import { sql, type Updateable } from 'kysely';
 
+import type { Database } from '../database/connection';
+
 import { type DateRange, getHistoryPeriod } from './historyPeriod';
 import type { WeatherCellRow } from './tables';
-import type { Database } from '../database/connection';
 
 export type WeatherCell = Pick<WeatherCellRow, 'id' | 'elevationM'>;
 

@@ -1,4 +1,5 @@
 import { addCalendarDays, countDaysBetween, getLocalDate, getYear } from '../calendar';
+
 import type { UtcDate } from './tables';
 
 /** Both dates are included. */

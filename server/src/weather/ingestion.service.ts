@@ -2,17 +2,18 @@ import { setMaxListeners } from 'node:events';
 
 import { findDistrictCell } from '@rugiada/contract';
 
+import { runWithAdvisoryLock } from '../database/advisoryLock';
+import type { ServerDependencies } from '../http/routePlugin';
+
 import { listCellStatuses, registerCells, type WeatherCell } from './cellRepository';
 import { DUST_STEP, FORECAST_STEP } from './forecastSteps';
 import { FALLBACK_HISTORY_STEP, HISTORY_STEP } from './historySteps';
 import { type IngestionContext, type IngestionListener, runIngestionStep } from './ingestionStep';
-import { runWithAdvisoryLock } from '../database/advisoryLock';
-import type { ServerDependencies } from '../http/routePlugin';
 import { NasaPowerClient } from './providers/nasaPowerClient';
 import { OpenMeteoClient } from './providers/openMeteoClient';
 
 /** `locked` means that another run, on this or another server, is in progress. */
-export type IngestionResult = 'complete' | 'incomplete' | 'locked';
+type IngestionResult = 'complete' | 'incomplete' | 'locked';
 
 /** History can use up an hour's quota, so it follows the steps that a bulletin needs daily. */
 const SCHEDULED_STEPS = [FORECAST_STEP, DUST_STEP, HISTORY_STEP, FALLBACK_HISTORY_STEP];

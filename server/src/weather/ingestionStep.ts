@@ -1,6 +1,7 @@
 import type { Clock } from '../clock';
-import { type CellStatus, listCellStatuses } from './cellRepository';
 import type { Database } from '../database/connection';
+
+import { type CellStatus, listCellStatuses } from './cellRepository';
 import type { NasaPowerClient } from './providers/nasaPowerClient';
 import type { OpenMeteoClient } from './providers/openMeteoClient';
 import { ProviderError } from './providers/providerErrors';

@@ -1,8 +1,9 @@
 import { DISTRICT_CELLS } from '@rugiada/contract';
 import { subDays } from 'date-fns/subDays';
 
-import { getHistoryPeriod } from './historyPeriod';
 import type { Database } from '../database/connection';
+
+import { getHistoryPeriod } from './historyPeriod';
 
 const OUTSIDE_CELL_RETENTION_DAYS = 30;
 

@@ -1,5 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import type { Database } from '../database/connection';
+
 import type { UtcDate } from './tables';
 import {
   convertHoursToRows,
@@ -9,7 +11,6 @@ import {
 } from './weatherDayRows';
 import type { WeatherHour } from './weatherHour';
 import { WEATHER_VARIABLES } from './weatherVariables';
-import type { Database } from '../database/connection';
 
 const HOURLY_COLUMNS = ['isAi' as const, ...WEATHER_VARIABLES];
 

@@ -11,8 +11,9 @@ import { useColors } from '@/contexts/PaletteContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ReportPhoto } from '@/hooks/useReportPhoto';
 
-import { FormField } from './FormField';
 import { PhotoThumbnail } from '../PhotoThumbnail';
+
+import { FormField } from './FormField';
 
 const SOURCE_BUTTONS = [
   { source: 'camera', icon: 'camera-outline' },

@@ -1,5 +1,10 @@
 import { MIN_ACTION_LEVEL, type Risk } from '@rugiada/contract';
 
+import { getLocalDate } from '../../calendar';
+import type { MessageKey } from '../../locales/messageKeys';
+import type { DailyRisk } from '../../models/riskTrend';
+import { getPhase } from '../../models/season';
+
 import {
   type AdviceSituation,
   isCopperAdvice,
@@ -8,10 +13,6 @@ import {
 } from './adviceRules';
 import type { AssemblyContext } from './context';
 import type { RiskSubject } from './riskSubjects';
-import { getLocalDate } from '../../calendar';
-import type { MessageKey } from '../../locales/messageKeys';
-import type { DailyRisk } from '../../models/riskTrend';
-import { getPhase } from '../../models/season';
 
 type Advice = Pick<
   Risk,

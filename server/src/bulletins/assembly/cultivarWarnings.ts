@@ -8,13 +8,14 @@ import {
 } from '@rugiada/contract';
 import { orderBy } from 'es-toolkit';
 
-import type { AssemblyContext } from './context';
 import {
   BARK_DAMAGE_TEMPERATURE_C,
   SEVERE_BARK_DAMAGE_TEMPERATURE_C,
 } from '../../models/olive/oliveKnot';
 import { FROST_SENSITIVE_CULTIVARS, SUSCEPTIBILITIES } from '../../models/olive/susceptibility';
 import { findColdestImminentNight } from '../../models/weather/nights';
+
+import type { AssemblyContext } from './context';
 
 /** Highest level first. */
 export function listCultivarWarnings(

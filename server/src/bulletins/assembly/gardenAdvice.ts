@@ -1,12 +1,13 @@
 import type { FrostClass, GardenItem } from '@rugiada/contract';
 import { memoize } from 'es-toolkit';
 
-import type { AssemblyContext } from './context';
 import { getMonth, type LocalDate } from '../../calendar';
 import { listProtectionMonths } from '../../models/garden/protectionMonths';
 import { findSafePlantingDate } from '../../models/garden/safePlanting';
 import { type Vegetable, VEGETABLES } from '../../models/garden/vegetableCalendar';
 import { findColdestImminentNight } from '../../models/weather/nights';
+
+import type { AssemblyContext } from './context';
 
 export function listGardenItems(context: AssemblyContext): GardenItem[] {
   const { validDate, upcomingNights, districtCell } = context;

@@ -1,6 +1,5 @@
 import { HAZARD_TYPES, type HazardDay, type HazardType } from '@rugiada/contract';
 
-import type { AssemblyContext } from './context';
 import { getLocalHour, type LocalDate } from '../../calendar';
 import type { MessageKey } from '../../locales/messageKeys';
 import type { Translator } from '../../locales/translator';
@@ -13,6 +12,8 @@ import type { HazardAssessment } from '../../models/hazards/hazardAssessment';
 import { assessWildfire } from '../../models/hazards/wildfire';
 import { assessWind } from '../../models/hazards/wind';
 import { getPhase } from '../../models/season';
+
+import type { AssemblyContext } from './context';
 
 /** Ordered by type, then date. A low level that rests on missing inputs has no entry. */
 export function listHazards(context: AssemblyContext): HazardDay[] {

@@ -1,8 +1,9 @@
 import type { Phenology } from '@rugiada/contract';
 
-import type { AssemblyContext, VarietySeasons } from './context';
 import { countDaysBetween, getYear, type LocalDate } from '../../calendar';
 import { findPhaseDate, getPhase, hasReachedPhase, type Phase } from '../../models/season';
+
+import type { AssemblyContext, VarietySeasons } from './context';
 
 const STAGES_BY_PHASE: Record<Phase, Pick<Phenology, 'stage' | 'substage' | 'nextStage'>> = {
   dormant: { stage: 'dormant', substage: null, nextStage: 'budbreak' },

@@ -1,6 +1,5 @@
 import { OLIVE_RISK_CODES, type Risk, VINE_RISK_CODES } from '@rugiada/contract';
 
-import type { AssemblyContext } from './context';
 import { createGardenFrostModel } from '../../models/garden/gardenFrost';
 import { createOliveFlyModel } from '../../models/olive/oliveFly';
 import { createOliveKnotModel } from '../../models/olive/oliveKnot';
@@ -17,6 +16,8 @@ import {
   analyzePowderyMildewWeather,
   createPowderyMildewModel,
 } from '../../models/vine/powderyMildew';
+
+import type { AssemblyContext } from './context';
 
 /** One risk of one variety, with the model that scores it. */
 export interface RiskSubject extends Pick<Risk, 'code' | 'crop' | 'variety'> {

@@ -2,12 +2,13 @@ import type { Risk, RiskCode } from '@rugiada/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { memoize } from 'es-toolkit';
 
+import { calculateReportAdjustments, type ReportAdjustment } from '../../models/reportAdjustment';
+import { calculateRiskTrend } from '../../models/riskTrend';
+
 import { renderAdvice } from './advice';
 import type { AssemblyContext } from './context';
 import { renderExplanation } from './explanation';
 import { listRiskSubjects, type RiskSubject } from './riskSubjects';
-import { calculateReportAdjustments, type ReportAdjustment } from '../../models/reportAdjustment';
-import { calculateRiskTrend } from '../../models/riskTrend';
 
 export function listRisks(context: AssemblyContext): Risk[] {
   const { timeline, currentTimeMs, reports, cellCenter } = context;

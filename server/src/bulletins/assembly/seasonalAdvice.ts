@@ -1,12 +1,13 @@
 import type { Crop, SeasonalAdvice, Variety } from '@rugiada/contract';
 import { uniq } from 'es-toolkit';
 
-import type { AssemblyContext, VarietySeasons } from './context';
 import { getMonth, getMonthlyValue } from '../../calendar';
 import type { Messages } from '../../locales/messageKeys';
 import { BARK_DAMAGE_TEMPERATURE_C } from '../../models/olive/oliveKnot';
 import { getPhase, type Phase } from '../../models/season';
 import { findColdestImminentNight } from '../../models/weather/nights';
+
+import type { AssemblyContext, VarietySeasons } from './context';
 
 type TaskId = keyof Messages['seasonal'];
 type WinterPeriod = 'earlyWinter' | 'midwinter' | 'lateWinter';

@@ -1,7 +1,8 @@
 import type { TreatmentWindow } from '@rugiada/contract';
 
-import type { AssemblyContext } from './context';
 import { listCopperWindows } from '../../models/vine/copperWindows';
+
+import type { AssemblyContext } from './context';
 
 export function listTreatmentWindows({
   timeline,

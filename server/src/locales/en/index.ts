@@ -1,4 +1,5 @@
 import type { Messages } from '../messageKeys';
+
 import { alerts } from './alerts';
 import { copper } from './copper';
 import { cultivars } from './cultivars';

@@ -1,10 +1,11 @@
 import type { Level } from '@rugiada/contract';
 import { clamp, sumBy } from 'es-toolkit';
 
-import { type HazardAssessment, WET_SCENARIO_HOURLY_RAIN_MM } from './hazardAssessment';
 import { getDayOfYear } from '../../calendar';
 import { calculateExtraterrestrialRadiation } from '../weather/solar';
 import type { Timeline, WeatherDay } from '../weather/timeline';
+
+import { type HazardAssessment, WET_SCENARIO_HOURLY_RAIN_MM } from './hazardAssessment';
 
 /** Soil water balance of FAO Irrigation and Drainage Paper 56, with assumed soil and crop. */
 const AVAILABLE_WATER_MM = 150;

@@ -1,6 +1,7 @@
-import { getThresholdLevel, type HazardAssessment, type LevelThresholds } from './hazardAssessment';
 import { findMaxKnownValue, MAX_BRIDGED_GAP_HOURS } from '../weather/hourlySeries';
 import type { WeatherDay } from '../weather/timeline';
+
+import { getThresholdLevel, type HazardAssessment, type LevelThresholds } from './hazardAssessment';
 
 /** Hourly maximum at ground level. Assumed. */
 const DUST_THRESHOLDS_UG_PER_M3: LevelThresholds = [45, 120, 270];

@@ -2,17 +2,18 @@ import type { Level } from '@rugiada/contract';
 import { round } from 'es-toolkit';
 
 import {
-  getHigherLevel,
-  getThresholdLevel,
-  type HazardAssessment,
-  type LevelThresholds,
-} from './hazardAssessment';
-import {
   listTrailingDays,
   sumTrailingRainMm,
   type Timeline,
   type WeatherDay,
 } from '../weather/timeline';
+
+import {
+  getHigherLevel,
+  getThresholdLevel,
+  type HazardAssessment,
+  type LevelThresholds,
+} from './hazardAssessment';
 
 /** By the number of days summed. From the district's gauges, 2000-2020. */
 const RAIN_THRESHOLDS_MM: Record<1 | 3, LevelThresholds> = { 1: [40, 60, 100], 3: [70, 100, 150] };

@@ -5,14 +5,15 @@ import { round } from 'es-toolkit';
 import { type AnnualPeriod, isInAnnualPeriod } from '../../calendar';
 import type { WeatherHour } from '../../weather/weatherHour';
 import { type Curve, interpolateCurve } from '../interpolate';
+import { getLowestTemperatureC } from '../weather/hourlySeries';
+import type { Night } from '../weather/nights';
+
 import {
   findHazardInterval,
   getThresholdLevel,
   type HazardAssessment,
   type LevelThresholds,
 } from './hazardAssessment';
-import { getLowestTemperatureC } from '../weather/hourlySeries';
-import type { Night } from '../weather/nights';
 
 /** Assumed. */
 const GROWING_SEASON: AnnualPeriod = ['03-15', '11-30'];

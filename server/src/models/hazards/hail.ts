@@ -1,10 +1,11 @@
 import type { Level } from '@rugiada/contract';
 
-import { findHazardInterval, getHigherLevel, type HazardAssessment } from './hazardAssessment';
 import type { WeatherHour } from '../../weather/weatherHour';
 import { getNumericRainMm } from '../weather/hourlySeries';
 import type { Timeline, WeatherDay } from '../weather/timeline';
 import { MIN_THUNDERSTORM_CODE } from '../weather/weatherCondition';
+
+import { findHazardInterval, getHigherLevel, type HazardAssessment } from './hazardAssessment';
 
 /** WMO weather codes. */
 const HAIL_CODE = 96;

@@ -2,6 +2,9 @@ import type { Level } from '@rugiada/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import { clamp, round, sumBy } from 'es-toolkit';
 
+import { getMonth } from '../../calendar';
+import { listTrailingHours, type Timeline, type WeatherDay } from '../weather/timeline';
+
 import {
   calculateBuildupIndex,
   calculateFireWeatherIndex,
@@ -16,8 +19,6 @@ import {
   type LevelThresholds,
   WET_SCENARIO_HOURLY_RAIN_MM,
 } from './hazardAssessment';
-import { getMonth } from '../../calendar';
-import { listTrailingHours, type Timeline, type WeatherDay } from '../weather/timeline';
 
 /** The moderate, high and very high classes of the European Forest Fire Information System. */
 const INDEX_THRESHOLDS: LevelThresholds = [11.2, 21.3, 38];

@@ -1,13 +1,14 @@
 import type { Level } from '@rugiada/contract';
 
+import { findMaxKnownValue, hasAllValues } from '../weather/hourlySeries';
+import type { WeatherDay } from '../weather/timeline';
+
 import {
   findHazardInterval,
   getThresholdLevel,
   type HazardAssessment,
   type LevelThresholds,
 } from './hazardAssessment';
-import { findMaxKnownValue, hasAllValues } from '../weather/hourlySeries';
-import type { WeatherDay } from '../weather/timeline';
 
 /** Assumed. */
 const GUST_THRESHOLDS_KMH: LevelThresholds = [50, 70, 89];

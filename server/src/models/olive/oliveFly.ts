@@ -19,9 +19,10 @@ import {
   type Season,
   type SeasonLookup,
 } from '../season';
-import { OLIVE_STAGE_DEGREE_DAYS } from './phenology';
 import { averageKnownValues } from '../weather/hourlySeries';
 import { listTrailingDays, type Timeline, type WeatherDay } from '../weather/timeline';
+
+import { OLIVE_STAGE_DEGREE_DAYS } from './phenology';
 
 /** Adult activity by the 3-day mean temperature. */
 const ACTIVITY_DAY_COUNT = 3;

@@ -8,6 +8,7 @@ import {
   type RiskModel,
 } from '../riskModel';
 import { getPhase, type Phase, type SeasonLookup } from '../season';
+
 import { assessVineOutOfSeason, isVineInSeason } from './phenology';
 
 /** Base 10 degree days from 1 January. Assumed; commonly attributed to Touzeau. */

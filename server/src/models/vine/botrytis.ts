@@ -14,7 +14,6 @@ import {
 } from '../riskModel';
 import { getPhase, type SeasonLookup } from '../season';
 import { interpolateSeasonalCurve, type SeasonalCurve } from '../seasonalCurve';
-import { assessVineOutOfSeason, hasSusceptibleCanopy, isVineInSeason } from './phenology';
 import type { Timeline, WeatherDay } from '../weather/timeline';
 import {
   isWetHour,
@@ -23,6 +22,8 @@ import {
   type PeakEventLookup,
   type WetnessEvent,
 } from '../weather/wetness';
+
+import { assessVineOutOfSeason, hasSusceptibleCanopy, isVineInSeason } from './phenology';
 
 /** Intercept and fitted range of the infection model of Broome et al. 1995. Published. */
 const LOGIT_INTERCEPT = -2.647866;

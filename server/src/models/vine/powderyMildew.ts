@@ -17,6 +17,8 @@ import {
   type Season,
   type SeasonLookup,
 } from '../season';
+import type { Timeline, WeatherDay } from '../weather/timeline';
+
 import {
   calculateGublerThomasIndex,
   EPIDEMIC_ONSET_INDEX,
@@ -26,7 +28,6 @@ import {
   MIN_FAVOURABLE_HOUR_COUNT,
 } from './gublerThomasIndex';
 import { assessVineOutOfSeason, isVineInSeason } from './phenology';
-import type { Timeline, WeatherDay } from '../weather/timeline';
 
 /** Conditions of ascospore release (Gadoury and Pearson). Published. */
 const MIN_ASCOSPORE_RAIN_MM = 2.5;

@@ -1,10 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { isNotNil, minBy, round } from 'es-toolkit';
 
-import { getLowestTemperatureC } from './hourlySeries';
-import { sliceHours, type TimeInterval, type Timeline } from './timeline';
 import { addCalendarDays, getLocalTimeMs, type LocalDate } from '../../calendar';
 import type { WeatherHour } from '../../weather/weatherHour';
+
+import { getLowestTemperatureC } from './hourlySeries';
+import { sliceHours, type TimeInterval, type Timeline } from './timeline';
 
 const NIGHT_START_HOUR = 18;
 /** The minimum occurs around sunrise, which is at 07:30 at the latest. */

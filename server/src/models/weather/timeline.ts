@@ -3,12 +3,6 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { mean } from 'es-toolkit';
 
 import {
-  createHourlySeries,
-  getLowestTemperatureC,
-  hasAllValues,
-  sumKnownRainMm,
-} from './hourlySeries';
-import {
   addCalendarDays,
   getLocalTimeMs,
   getYear,
@@ -16,6 +10,13 @@ import {
   type LocalDate,
 } from '../../calendar';
 import type { WeatherHour } from '../../weather/weatherHour';
+
+import {
+  createHourlySeries,
+  getLowestTemperatureC,
+  hasAllValues,
+  sumKnownRainMm,
+} from './hourlySeries';
 
 export interface TimeInterval {
   startMs: number;

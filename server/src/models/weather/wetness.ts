@@ -1,8 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { maxBy, memoize } from 'es-toolkit';
 
-import { listTrailingHours, sliceHours, type Timeline, type WeatherDay } from './timeline';
 import type { WeatherHour } from '../../weather/weatherHour';
+
+import { listTrailingHours, sliceHours, type Timeline, type WeatherDay } from './timeline';
 
 /** These agree with a leaf sensor at Changins (Agroscope) on 89% of 12,456 hours. */
 const MIN_WET_HUMIDITY_PCT = 87;

@@ -2,6 +2,7 @@ import { monthsInYear } from 'date-fns/constants';
 
 import { UsageError } from '../../errors';
 import type { DateOrder, Timestamp } from '../timestamps';
+
 import type { Row } from './rows';
 
 function formatRow({ lineNumber, timestamp }: Row): string {

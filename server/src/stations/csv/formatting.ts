@@ -2,6 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { snakeCase } from 'es-toolkit';
 
 import { STATION_VARIABLES, type StationHour } from '../readings';
+
 import type { WeatherCsv } from './parseWeatherCsv';
 import type { Rejection } from './rows';
 

@@ -1,7 +1,8 @@
-import { applyUnitText, findValueColumns, normalizeLabel, type ValueColumn } from './columns';
-import { type CsvRecord, visitRecords } from './records';
 import { UsageError } from '../../errors';
 import type { DateOrder } from '../timestamps';
+
+import { applyUnitText, findValueColumns, normalizeLabel, type ValueColumn } from './columns';
+import { type CsvRecord, visitRecords } from './records';
 
 export interface TableHeader {
   delimiter: string;

@@ -5,6 +5,7 @@ import { aggregateReadings } from '../aggregation';
 import type { StationHour, StationVariable } from '../readings';
 import type { DateOrder } from '../timestamps';
 import { findTemperatureSpikes, MAX_TEMPERATURE_DEVIATION_C } from '../validation';
+
 import { assertUnambiguousDates, resolveDateOrder } from './dateOrder';
 import { findHeader, type TableHeader } from './header';
 import { type FileReading, type Rejection, type Row, visitRows } from './rows';

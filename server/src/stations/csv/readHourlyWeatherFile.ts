@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 import { UsageError } from '../../errors';
 import { createEmptyWeatherHour, type WeatherHour } from '../../weather/weatherHour';
 import { STATION_VARIABLES } from '../readings';
+
 import { parseWeatherCsv, type WeatherCsv, type WeatherCsvOptions } from './parseWeatherCsv';
 
 const BYTES_PER_MB = 1_000_000;

@@ -1,6 +1,7 @@
 import { UsageError } from '../../errors';
 import type { StationReading } from '../readings';
 import { parseTimestamp, type Timestamp } from '../timestamps';
+
 import type { TableHeader } from './header';
 import { type CsvRecord, visitRecords } from './records';
 import { createValueParser, quoteField } from './values';

@@ -3,6 +3,7 @@ import { maxBy, minBy } from 'es-toolkit';
 import { DISTRICT_TIME_ZONE } from '../../calendar';
 import { type DateOrder, getWallClockMs, type Timestamp } from '../timestamps';
 import { isInFuture } from '../validation';
+
 import type { TableHeader } from './header';
 import { listLocalInstantsMs, resolveRepeatedHours } from './localTime';
 import { createReadingParser, type FileReading, type Rejection, type Row } from './rows';

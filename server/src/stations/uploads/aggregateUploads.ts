@@ -3,6 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { aggregateReadings, calculateMaxGapMs } from '../aggregation';
 import { createEmptyStationHour, roundValue, type StationHour } from '../readings';
 import { findTemperatureSpikes } from '../validation';
+
 import type { StationUpload } from './parseUpload';
 import { calculateRainIntervals, type RainInterval, splitRainByHour } from './rainCounter';
 

@@ -4,6 +4,7 @@ import { clamp, maxBy, range, sumBy } from 'es-toolkit';
 import { getHourEndMs } from '../aggregation';
 import { roundValue } from '../readings';
 import { MAX_CLOCK_SKEW_MS } from '../validation';
+
 import type { StationUpload } from './parseUpload';
 
 /** The rain that fell after `startMs`, up to and including `endMs`. */

@@ -6,6 +6,7 @@ import { addCalendarDays, getLocalDate, getLocalTimeMs, type LocalDate } from '.
 import type { Database } from '../../database/connection';
 import { saveStationHours } from '../hourRepository';
 import { advanceLastReadingTime } from '../stationRepository';
+
 import { aggregateUploads } from './aggregateUploads';
 import type { StationUpload } from './parseUpload';
 

@@ -10,6 +10,7 @@ import type { Config } from '../../config';
 import type { WeatherCell } from '../cellRepository';
 import { countDaysInRange, type DateRange } from '../historyPeriod';
 import type { WeatherHour } from '../weatherHour';
+
 import {
   getNasaPowerErrorReason,
   type GridNodeWeather,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { createEmptyWeatherHour, type WeatherHour } from '../weatherHour';
 import { sanitizeValue, type WeatherVariable } from '../weatherVariables';
+
 import { parseProviderBody } from './providerRequest';
 
 const KMH_PER_METER_PER_SECOND = 3.6;

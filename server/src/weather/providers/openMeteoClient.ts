@@ -5,6 +5,7 @@ import pRetry from 'p-retry';
 
 import type { ServerDependencies } from '../../http/routePlugin';
 import type { WeatherCell } from '../cellRepository';
+
 import { calculateCallsPerCell, createOpenMeteoUrl, type OpenMeteoQuery } from './openMeteoQueries';
 import {
   getLimitResetTime,

@@ -3,6 +3,7 @@ import { getCellCenter } from '@rugiada/contract';
 import type { Config } from '../../config';
 import type { WeatherCell } from '../cellRepository';
 import { countDaysInRange, type DateRange, FORECAST_PAST_DAY_COUNT } from '../historyPeriod';
+
 import type { OpenMeteoVariable } from './openMeteoResponse';
 
 export interface OpenMeteoQuery {

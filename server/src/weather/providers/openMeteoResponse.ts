@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import { createEmptyWeatherHour, type WeatherHour } from '../weatherHour';
 import { sanitizeValue, type WeatherVariable } from '../weatherVariables';
+
 import { parseProviderBody, type ProviderResponse } from './providerRequest';
 import { getWindowEnd } from './quota';
 

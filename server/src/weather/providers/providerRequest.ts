@@ -3,8 +3,9 @@ import get from 'es-toolkit/compat/get';
 import type { Options as RetryOptions } from 'p-retry';
 import type { z } from 'zod';
 
-import { isRetryableError, ProviderError } from './providerErrors';
 import type { Config } from '../../config';
+
+import { isRetryableError, ProviderError } from './providerErrors';
 
 const MAX_RETRY_COUNT = 3;
 const MAX_REASON_LENGTH = 200;

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { QuotaCounterRow } from '../tables';
+
 import { QuotaExceededError } from './providerErrors';
 
 export type QuotaBudget =

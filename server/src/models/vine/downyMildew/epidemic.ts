@@ -4,6 +4,7 @@ import type { LocalDate } from '../../../calendar';
 import type { SeasonLookup } from '../../season';
 import { listTrailingDays, type Timeline, type WeatherDay } from '../../weather/timeline';
 import { hasSusceptibleCanopy } from '../phenology';
+
 import { type Incubation, predictIncubation } from './incubation';
 import {
   findInfectingRain,

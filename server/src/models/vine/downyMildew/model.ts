@@ -18,6 +18,7 @@ import { getPhase, type Phase, type SeasonLookup } from '../../season';
 import type { WeatherDay } from '../../weather/timeline';
 import { isWetHour } from '../../weather/wetness';
 import { assessVineOutOfSeason, estimateShootLengthCm, isVineInSeason } from '../phenology';
+
 import { type DownyMildewWeather, type Epidemic, simulateEpidemic } from './epidemic';
 import { findActiveIncubation, type Incubation } from './incubation';
 import {
