@@ -12,12 +12,16 @@ export function getLocalDate(time: Date | number): LocalDate {
   return lightFormat(new TZDate(Number(time), DISTRICT_TIME_ZONE), 'yyyy-MM-dd');
 }
 
+/** A bulletin converts the same few hundred dates thousands of times, so both directions are cached. */
+const getUtcMidnightMs = memoize((date: LocalDate) => Date.parse(date));
+const formatUtcDate = memoize((timeMs: number) => new Date(timeMs).toISOString().slice(0, 10));
+
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+  return formatUtcDate(getUtcMidnightMs(date) + dayCount * millisecondsInDay);
 }
 
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+  return (getUtcMidnightMs(endDate) - getUtcMidnightMs(startDate)) / millisecondsInDay;
 }
 
 export const listYearDates = memoize((year: number): readonly LocalDate[] => {
@@ -34,7 +38,7 @@ export function listDates(firstDate: LocalDate, lastDate: LocalDate): LocalDate[
 
 /** Returns the Unix time of a wall-clock hour in the district. `hour` 5.5 is 05:30. */
 export function getLocalTimeMs(date: LocalDate, hour: number): number {
-  const wallClockMs = Date.parse(date) + hour * millisecondsInHour;
+  const wallClockMs = getUtcMidnightMs(date) + hour * millisecondsInHour;
   const estimatedTimeMs = wallClockMs - getUtcOffsetMs(wallClockMs);
   return wallClockMs - getUtcOffsetMs(estimatedTimeMs);
 }
@@ -75,7 +79,7 @@ export function getMonthlyValue<Value>(monthlyValues: readonly Value[], month: n
 
 /** 1 January is 1. */
 export function getDayOfYear(date: LocalDate): number {
-  return (Date.parse(date) - Date.UTC(getYear(date), 0)) / millisecondsInDay + 1;
+  return (getUtcMidnightMs(date) - Date.UTC(getYear(date), 0)) / millisecondsInDay + 1;
 }
 
 /** An inclusive range of MM-DD values that recurs every year and does not cross 1 January. */

@@ -58,10 +58,11 @@ interface PowderyMildewWeather {
 }
 
 export function analyzePowderyMildewWeather({ days }: Timeline): PowderyMildewWeather {
-  return {
-    knownConditions: days.map(day => getIndexConditions(day.hours, 'unfavourable')),
-    worstCaseConditions: days.map(day => getIndexConditions(day.hours, 'favourable')),
-  };
+  const knownConditions = days.map(day => getIndexConditions(day.hours, 'unfavourable'));
+  const worstCaseConditions = days.every(day => day.isComplete)
+    ? knownConditions
+    : days.map(day => getIndexConditions(day.hours, 'favourable'));
+  return { knownConditions, worstCaseConditions };
 }
 
 /** Powdery mildew (Erysiphe necator). */
@@ -85,19 +86,25 @@ export function createPowderyMildewModel(
   };
 }
 
+function calculatePressureIndex(
+  dailyConditions: IndexConditions[],
+  season: Season,
+  day: WeatherDay
+): number {
+  const budbreakDayIndex = day.index - countDaysSincePhase(season, 'budbreak', day.date);
+  return calculateGublerThomasIndex(dailyConditions.slice(budbreakDayIndex, day.index + 1));
+}
+
 function assessPressure(
   weather: PowderyMildewWeather,
   season: Season,
   day: WeatherDay
 ): RiskAssessment {
-  const budbreakDayIndex = day.index - countDaysSincePhase(season, 'budbreak', day.date);
-  const calculateIndex = (conditions: IndexConditions[]): number =>
-    calculateGublerThomasIndex(conditions.slice(budbreakDayIndex, day.index + 1));
-  const pressureIndex = calculateIndex(weather.knownConditions);
+  const pressureIndex = calculatePressureIndex(weather.knownConditions, season, day);
   const pressureScore = interpolateCurve(SCORE_BY_INDEX, pressureIndex);
   const worstCaseScore = interpolateCurve(
     SCORE_BY_INDEX,
-    calculateIndex(weather.worstCaseConditions)
+    calculatePressureIndex(weather.worstCaseConditions, season, day)
   );
   const stageReason = getStageReason(season, day.date);
   const stageWeight = STAGE_WEIGHTS[stageReason];

@@ -77,6 +77,11 @@ export function sumKnownRainMm(amountsMm: readonly (number | null)[]): number {
   return roundAggregate(sumBy(amountsMm, amountMm => amountMm ?? 0));
 }
 
+/** Sums the hours that have a value. */
+export function sumHourlyRainMm(hours: readonly WeatherHour[]): number {
+  return roundAggregate(hours.reduce((sumMm, hour) => sumMm + (hour.precipitationMm ?? 0), 0));
+}
+
 export function averageKnownValues(values: readonly (number | null | undefined)[]): number | null {
   const knownValues = values.filter(isNotNil);
   return knownValues.length > 0 ? roundAggregate(mean(knownValues)) : null;

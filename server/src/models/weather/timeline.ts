@@ -1,6 +1,5 @@
 import { FORECAST_DAY_COUNT } from '@rugiada/contract';
 import { millisecondsInHour } from 'date-fns/constants';
-import { mean } from 'es-toolkit';
 
 import {
   addCalendarDays,
@@ -14,7 +13,7 @@ import type { WeatherHour } from '../../weather/weatherHour';
 import {
   createHourlySeries,
   getLowestTemperatureC,
-  hasAllValues,
+  sumHourlyRainMm,
   sumKnownRainMm,
 } from './hourlySeries';
 
@@ -92,10 +91,8 @@ function aggregateDay(
   hours: WeatherHour[]
 ): WeatherDay {
   const temperature = aggregateTemperature(hours);
-  const humiditiesPct = hours.map(hour => hour.relativeHumidityPct);
-  const meanHumidityPct = hasAllValues(humiditiesPct) ? mean(humiditiesPct) : null;
-  const rainAmountsMm = hours.map(hour => hour.precipitationMm);
-  const missingRainHourCount = rainAmountsMm.filter(amountMm => amountMm === null).length;
+  const meanHumidityPct = calculateMeanHumidityPct(hours);
+  const missingRainHourCount = hours.filter(hour => hour.precipitationMm === null).length;
   return {
     index,
     date,
@@ -104,11 +101,20 @@ function aggregateDay(
     hours,
     temperature,
     meanHumidityPct,
-    knownRainMm: sumKnownRainMm(rainAmountsMm),
+    knownRainMm: sumHourlyRainMm(hours),
     missingRainHourCount,
     hasWeather: hours.some(hour => hour.temperatureC !== null),
     isComplete: temperature !== null && meanHumidityPct !== null && missingRainHourCount === 0,
   };
+}
+
+function calculateMeanHumidityPct(hours: WeatherHour[]): number | null {
+  let humiditySumPct = 0;
+  for (const { relativeHumidityPct } of hours) {
+    if (relativeHumidityPct === null) return null;
+    humiditySumPct += relativeHumidityPct;
+  }
+  return humiditySumPct / hours.length;
 }
 
 function aggregateTemperature(hours: WeatherHour[]): DailyTemperature | null {

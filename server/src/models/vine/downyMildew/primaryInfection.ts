@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 import type { WeatherHour } from '../../../weather/weatherHour';
-import { averageKnownValues, roundAggregate } from '../../weather/hourlySeries';
+import { averageKnownValues, sumHourlyRainMm } from '../../weather/hourlySeries';
 import {
   listTrailingHours,
   sumTrailingRainMm,
@@ -38,12 +38,8 @@ export interface InfectingRain {
 function listRainWindows(timeline: Timeline, day: WeatherDay): RainWindow[] {
   return day.hours.map(({ timeMs }) => {
     const hours = listTrailingHours(timeline, timeMs, WINDOW_HOUR_COUNT);
-    return { hours, rainMm: sumRainMm(hours) };
+    return { hours, rainMm: sumHourlyRainMm(hours) };
   });
-}
-
-function sumRainMm(hours: readonly WeatherHour[]): number {
-  return roundAggregate(sumBy(hours, hour => hour.precipitationMm ?? 0));
 }
 
 export function calculateMeanTemperatureC({ hours }: RainWindow): number | null {
@@ -71,7 +67,7 @@ function findRainOnsetMs({ hours }: RainWindow): number | undefined {
   const onsetHour = hours.find(
     (hour, index) =>
       (hour.precipitationMm ?? 0) > 0 &&
-      sumRainMm(hours.slice(index, index + ONSET_HOUR_COUNT)) >= MIN_ONSET_RAIN_MM
+      sumHourlyRainMm(hours.slice(index, index + ONSET_HOUR_COUNT)) >= MIN_ONSET_RAIN_MM
   );
   return onsetHour && onsetHour.timeMs - millisecondsInHour;
 }
