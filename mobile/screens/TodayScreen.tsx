@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { useProfile } from '@/contexts/ProfileContext';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { crops } = useProfile();
+  // The first frame omits the cards that start below the screen.
+  const renderedCrops = useDeferredValue(crops, crops.slice(0, 1));
   return (
     <BulletinScrollView>
       {bulletin => (
@@ -28,7 +30,7 @@ export function TodayScreen(): ReactElement {
             </AppText>
             <HazardStrip bulletin={bulletin} />
           </View>
-          {crops.map(crop => (
+          {renderedCrops.map(crop => (
             <CropCard key={crop} bulletin={bulletin} crop={crop} />
           ))}
           <WeatherAttribution />

@@ -1,5 +1,5 @@
 import type { Bulletin } from '@rugiada/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,6 +26,8 @@ export function VineyardView({ bulletin, copperTableAnchor }: VineyardViewProps)
   const varieties = listSelectedVarieties(useProfile(), 'vine');
   const phenology = listPhenology(bulletin, varieties);
   const hasGrowingVariety = phenology.some(({ stage }) => stage !== 'dormant');
+  // The table starts below the screen, so the first frame omits it unless it is a scroll target.
+  const isTableRendered = useDeferredValue(true, Boolean(copperTableAnchor));
   return (
     <>
       <VarietyOverview bulletin={bulletin} crop="vine" />
@@ -37,7 +39,7 @@ export function VineyardView({ bulletin, copperTableAnchor }: VineyardViewProps)
         </AppText>
         <CopperTableNotice windows={bulletin.treatmentWindows} phenology={phenology} />
         <AppText>{t('crops.copper.description')}</AppText>
-        <CopperTable windows={bulletin.treatmentWindows} />
+        {isTableRendered && <CopperTable windows={bulletin.treatmentWindows} />}
         <CopperLegend />
         <AppText variant="caption">{t('crops.copper.productLabel')}</AppText>
       </Card>
