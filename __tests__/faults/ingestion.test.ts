@@ -21,7 +21,7 @@ function stallThirdBatch() {
 it('resumes with the remaining cells after the server is killed', async () => {
   const [killedServer] = await Promise.all([startServer(), stallThirdBatch()]);
   await killedServer.kill('SIGKILL');
-  weatherApi.reset();
+  weatherApi.resetState();
 
   const server = await startServer();
 
@@ -47,14 +47,14 @@ it('stops a run that has lost its lock with its connection, and keeps serving', 
   const proxy = await startDatabaseProxy(storage.databaseUrl);
   weatherApi.intercept(async () => {
     weatherApi.intercept(undefined);
-    await proxy.stop();
-    await proxy.start();
+    await proxy.stopListening();
+    await proxy.startListening();
   });
   const server = await startServer({ DATABASE_URL: proxy.databaseUrl });
 
   await server.waitForIngestionResult();
   const response = await fetch(`${server.url}/health`);
-  await proxy.stop();
+  await proxy.stopListening();
 
   expect(await response.json()).toMatchObject({ database: 'up', outdatedCellCount: 257 });
 });

@@ -100,11 +100,11 @@ describe('under load, loses and duplicates no report', () => {
     const load = startReportLoad(() => server.url);
 
     await load.waitForReportCount(20);
-    await proxy.stop();
+    await proxy.stopListening();
     await waitUntil(() => expect(load.statuses).toContain(503));
-    await proxy.start();
+    await proxy.startListening();
 
-    await assertEachReportIsStoredOnce(load).finally(proxy.stop);
+    await assertEachReportIsStoredOnce(load).finally(proxy.stopListening);
     expect([...load.statuses].sort()).toEqual([201, 503]);
   });
 

@@ -42,7 +42,7 @@ describe.each([
   });
 
   it('completes the first run after the recovery', async () => {
-    weatherApi.reset();
+    weatherApi.resetState();
     clock.setCurrentTime('2027-03-24T05:01Z');
 
     expect(await server.app.ingestion.ingestCells([DISTRICT_CELL])).toBe('complete');

@@ -16,19 +16,19 @@ export async function startDatabaseProxy(databaseUrl) {
   });
   let proxyPort = 0;
 
-  async function start() {
+  async function startListening() {
     await once(server.listen(proxyPort, '127.0.0.1'), 'listening');
     proxyPort = (server.address() as AddressInfo).port;
   }
 
-  function stop() {
+  function stopListening() {
     clientSockets.forEach(socket => socket.destroy());
     return new Promise(resolve => server.close(resolve));
   }
 
-  await start();
+  await startListening();
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${proxyPort}`;
   proxyUrl.searchParams.delete('host');
-  return { databaseUrl: proxyUrl.href, start, stop };
+  return { databaseUrl: proxyUrl.href, startListening, stopListening };
 }

@@ -42,7 +42,7 @@ export function setUpTestWeatherApi(clock) {
     failSources(sources) {
       activeInterceptor = ({ source }) => sources.includes(source) && createErrorResponse(400);
     },
-    reset() {
+    resetState() {
       weatherApi.requests = [];
       activeInterceptor = undefined;
     },
@@ -60,7 +60,7 @@ export function setUpTestWeatherApi(clock) {
   beforeAll(async () => {
     weatherApi.url = await app.listen({ host: '127.0.0.1', port: 0 });
   });
-  beforeEach(() => weatherApi.reset());
+  beforeEach(() => weatherApi.resetState());
   afterAll(() => app.close());
 
   return weatherApi;

@@ -21,9 +21,9 @@ interface BulletinState {
   bulletin: Bulletin | undefined;
   /** True from a failed request until the next one starts. */
   hasRequestFailed: boolean;
-  /** True during a request started by `refresh`. */
+  /** True during a request started by `refreshBulletin`. */
   isRefreshing: boolean;
-  refresh: () => void;
+  refreshBulletin: () => void;
 }
 
 const BulletinContext = createContext<BulletinState | null>(null);
@@ -66,7 +66,7 @@ export function BulletinProvider({ children }: PropsWithChildren): ReactElement 
   const hasRequestFailed = query.isError && !query.isFetching;
   const { isPending: isRefreshing, mutate } = refreshMutation;
   const state = useMemo(
-    () => ({ bulletin, hasRequestFailed, isRefreshing, refresh: () => mutate() }),
+    () => ({ bulletin, hasRequestFailed, isRefreshing, refreshBulletin: () => mutate() }),
     [bulletin, hasRequestFailed, isRefreshing, mutate]
   );
   return <BulletinContext value={state}>{children}</BulletinContext>;

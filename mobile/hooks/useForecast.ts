@@ -20,7 +20,7 @@ interface ForecastState {
   /** True during the first Open-Meteo request. */
   isLoading: boolean;
   /** Requests the bulletin again, and Open-Meteo's forecast if it is in use. */
-  refresh: () => void;
+  refreshForecast: () => void;
 }
 
 /** `cachedBulletins` is ordered newest first. */
@@ -42,7 +42,7 @@ function findCachedForecast(
  */
 export function useForecast(dayCount: number): ForecastState {
   const { forecastClient, bulletins } = useServices();
-  const { bulletin, hasRequestFailed, refresh: refreshBulletin } = useBulletin();
+  const { bulletin, hasRequestFailed, refreshBulletin } = useBulletin();
   const cachedBulletins = useStoredValue(bulletins.cache);
   const profile = useProfile();
   const currentDate = useCurrentDate();
@@ -62,10 +62,14 @@ export function useForecast(dayCount: number): ForecastState {
     return findCachedForecast(cachedBulletins, getCellId(profile), currentDate);
   }
 
-  function refresh(): void {
+  function refreshForecast(): void {
     refreshBulletin();
     if (query.isEnabled) void query.refetch();
   }
 
-  return { forecast: selectForecast(), isLoading: query.isEnabled && query.isLoading, refresh };
+  return {
+    forecast: selectForecast(),
+    isLoading: query.isEnabled && query.isLoading,
+    refreshForecast,
+  };
 }

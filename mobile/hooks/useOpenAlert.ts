@@ -6,11 +6,11 @@ import { useBulletin } from '@/contexts/BulletinContext';
 /** Returns a function that opens the screen which explains an alert. */
 export function useOpenAlert(): (alert: Alert) => void {
   const navigation = useNavigation();
-  const { refresh } = useBulletin();
+  const { refreshBulletin } = useBulletin();
 
   return ({ type, variety, date }) => {
     // The alert can be newer than the cached bulletin, which could still show a low level.
-    refresh();
+    refreshBulletin();
     const riskCode = riskCodeSchema.safeParse(type).data;
     if (riskCode) {
       navigation.navigate('RiskDetail', { code: riskCode, variety });

@@ -18,7 +18,7 @@ import { getRiskCrop, getRiskEntry } from '@/utils/bulletin/risks';
 export function RiskDetailScreen({ route }: ScreenProps<'RiskDetail'>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { bulletin, refresh } = useBulletin();
+  const { bulletin, refreshBulletin } = useBulletin();
   const { code, variety } = route.params;
   const risk = bulletin && getRiskEntry(bulletin, code, variety).risk;
   const titleParts = [
@@ -43,7 +43,7 @@ export function RiskDetailScreen({ route }: ScreenProps<'RiskDetail'>): ReactEle
                 icon="help-circle"
                 title={t('risk.noData.title')}
                 message={t('risk.noData.message')}
-                action={{ label: t('common.retry'), onPress: refresh }}
+                action={{ label: t('common.retry'), onPress: refreshBulletin }}
               />
             )}
             {code !== 'garden_frost' && <SymptomGuideCard code={code} variety={variety} />}

@@ -24,7 +24,7 @@ export function WeatherScreen(): ReactElement {
   const { t } = useTranslation();
   const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
   const { bulletin, isRefreshing } = useBulletin();
-  const { forecast, isLoading, refresh } = useForecast(dayCount);
+  const { forecast, isLoading, refreshForecast } = useForecast(dayCount);
   const dates = listDates(useCurrentDate(), dayCount);
 
   function renderForecast(): ReactElement {
@@ -32,7 +32,7 @@ export function WeatherScreen(): ReactElement {
     if (!bulletin && forecast.source === 'unavailable') return <BulletinPlaceholder />;
     return (
       <>
-        <ForecastSourceBanner source={forecast.source} onRetry={refresh} />
+        <ForecastSourceBanner source={forecast.source} onRetry={refreshForecast} />
         <ForecastCard forecastDays={forecast.days} dates={dates} />
         <WeatherAttribution />
         {bulletin && <DustAttribution />}
@@ -41,7 +41,7 @@ export function WeatherScreen(): ReactElement {
   }
 
   return (
-    <ScreenScrollView onRefresh={refresh} isRefreshing={isRefreshing}>
+    <ScreenScrollView onRefresh={refreshForecast} isRefreshing={isRefreshing}>
       {bulletin && <BulletinStatusBanner bulletin={bulletin} />}
       <AppText variant="title" role="heading">
         {t('weather.title')}

@@ -38,8 +38,8 @@ export function createServices(adapters: Adapters): Services {
 
   async function deleteLocalData(): Promise<void> {
     // In this order a failure of either reset keeps the profile, so the user can try again.
-    await reports.reset();
-    await alerts.reset();
+    await reports.resetService();
+    await alerts.resetService();
     await storage.clearAll();
   }
 

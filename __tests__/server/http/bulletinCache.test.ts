@@ -56,13 +56,13 @@ describe('while the database is down', () => {
     database = connectDatabase(proxy.databaseUrl);
     app = server.createApp({ database });
     await getBulletin(app);
-    await proxy.stop();
+    await proxy.stopListening();
     clock.setCurrentTime('2027-01-16T06:30Z');
   });
 
   afterEach(async () => {
     await database.destroy();
-    await proxy.stop();
+    await proxy.stopListening();
   });
 
   it('serves the previous bulletin with its own dates', async () => {
@@ -75,7 +75,7 @@ describe('while the database is down', () => {
   it('serves a current bulletin soon after the database returns', async () => {
     await getBulletin(app);
 
-    await proxy.start();
+    await proxy.startListening();
     clock.setCurrentTime('2027-01-16T06:30:11Z');
 
     expect(await getBulletin(app)).toMatchObject({ validDate: '2027-01-16' });

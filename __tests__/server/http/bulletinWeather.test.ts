@@ -24,7 +24,7 @@ describe('a cell without weather', () => {
     weatherApi.failSources(['icon', 'aifs', 'ifs']);
     await server.app.inject(BULLETIN_URL);
 
-    weatherApi.reset();
+    weatherApi.resetState();
 
     expect((await server.app.inject(BULLETIN_URL)).statusCode).toBe(200);
   });
@@ -41,7 +41,7 @@ describe('a cell without weather', () => {
 describe('a cell with stored weather', () => {
   beforeEach(async () => {
     await server.app.inject(BULLETIN_URL);
-    weatherApi.reset();
+    weatherApi.resetState();
   });
 
   it('is not fetched again within 18 hours', async () => {

@@ -57,7 +57,7 @@ describe('weather ingest', () => {
 
   it('names the address and the fix when PostgreSQL is unreachable', async () => {
     const proxy = await startDatabaseProxy(storage.databaseUrl);
-    await proxy.stop();
+    await proxy.stopListening();
 
     expect(await runCommand(['weather', 'ingest'], proxy.databaseUrl)).toMatchObject({
       exitCode: 1,

@@ -82,7 +82,7 @@ describe('on an empty database', () => {
     const failure = createErrorResponse(429, 'Hourly API request limit exceeded.');
     weatherApi.intercept(() => weatherApi.requests.length > 4 && failure);
     expect(await server.app.ingestion.ingestCells(cells)).toBe('incomplete');
-    weatherApi.reset();
+    weatherApi.resetState();
     clock.setCurrentTime('2027-01-15T05:01Z');
 
     expect(await server.createApp().ingestion.ingestCells(cells)).toBe('complete');
@@ -94,7 +94,7 @@ describe('on an empty database', () => {
   it('fetches only dust again after the air-quality API failed', async () => {
     weatherApi.failSources(['dust']);
     await ingestCell();
-    weatherApi.reset();
+    weatherApi.resetState();
 
     await ingestCell();
 
@@ -117,7 +117,7 @@ describe('on an empty database', () => {
 describe('after a complete run', () => {
   beforeEach(async () => {
     await ingestCell();
-    weatherApi.reset();
+    weatherApi.resetState();
   });
 
   it('sends no request before the next scheduled time', async () => {

@@ -9,7 +9,7 @@ import { useBulletin } from '@/contexts/BulletinContext';
 /** Shown while there is no bulletin: a skeleton during a request, the empty state after a failure. */
 export function BulletinPlaceholder(): ReactElement {
   const { t } = useTranslation();
-  const { hasRequestFailed, refresh } = useBulletin();
+  const { hasRequestFailed, refreshBulletin } = useBulletin();
   if (!hasRequestFailed) {
     return <Skeleton lineCounts={[2, 4, 3]} />;
   }
@@ -19,7 +19,7 @@ export function BulletinPlaceholder(): ReactElement {
       title={t('bulletin.empty.title')}
       message={t('bulletin.empty.message')}
     >
-      <Button label={t('common.retry')} icon="refresh" onPress={refresh} />
+      <Button label={t('common.retry')} icon="refresh" onPress={refreshBulletin} />
     </EmptyView>
   );
 }

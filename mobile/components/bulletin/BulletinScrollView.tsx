@@ -18,9 +18,9 @@ export function BulletinScrollView({
   ref,
   children: renderContent,
 }: BulletinScrollViewProps): ReactElement {
-  const { bulletin, isRefreshing, refresh } = useBulletin();
+  const { bulletin, isRefreshing, refreshBulletin } = useBulletin();
   return (
-    <ScreenScrollView ref={ref} onRefresh={refresh} isRefreshing={isRefreshing}>
+    <ScreenScrollView ref={ref} onRefresh={refreshBulletin} isRefreshing={isRefreshing}>
       {bulletin && <BulletinStatusBanner bulletin={bulletin} />}
       {bulletin ? renderContent(bulletin) : <BulletinPlaceholder />}
     </ScreenScrollView>

@@ -14,12 +14,12 @@ import { isBulletinStale } from '@/utils/bulletin/expiry';
 export function BulletinStatusBanner({ bulletin }: { bulletin: Bulletin }): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const { hasRequestFailed, refresh } = useBulletin();
+  const { hasRequestFailed, refreshBulletin } = useBulletin();
   const isOnline = useIsOnline();
   const isStale = isBulletinStale(bulletin, useCurrentTime());
   const age = useFormatters().formatAge(bulletin.issuedAt);
   const ageMessage = t(isStale ? 'bulletin.staleAge' : 'bulletin.age', { age });
-  const retryAction = { label: t('common.retry'), onPress: refresh };
+  const retryAction = { label: t('common.retry'), onPress: refreshBulletin };
 
   if (!isOnline) {
     const tone = isStale ? colors.warning : colors.caution;

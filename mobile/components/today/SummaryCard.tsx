@@ -16,7 +16,7 @@ import { DayWeatherBar } from './DayWeatherBar';
 
 export function SummaryCard({ bulletin }: { bulletin: Bulletin }): ReactElement {
   const navigation = useNavigation();
-  const { refresh } = useBulletin();
+  const { refreshBulletin } = useBulletin();
   const currentDate = useCurrentDate();
   const { summary, text } = useTodaySummary(bulletin);
 
@@ -33,7 +33,7 @@ export function SummaryCard({ bulletin }: { bulletin: Bulletin }): ReactElement 
         });
       case 'stale':
       case 'incomplete':
-        return refresh();
+        return refreshBulletin();
       case 'countdown':
         return navigation.navigate('Tabs', { screen: 'Crops', params: { crop: 'vine' } });
       case 'seasonal':

@@ -29,7 +29,7 @@ export interface AlertService extends PermissionService {
   /** Marks a tapped notification as read and returns its alert, or undefined if called again. */
   openNotification(notificationId: string): Promise<Alert | undefined>;
   /** Removes the notifications, the background task and the profile. */
-  reset(): Promise<void>;
+  resetService(): Promise<void>;
 }
 
 interface AlertServiceDependencies extends Adapters {
@@ -122,7 +122,7 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     await runExclusive(delivery.updateFrostSchedule);
   }
 
-  function reset(): Promise<void> {
+  function resetService(): Promise<void> {
     return mutex.runExclusive(async () => {
       await Promise.all([notifications.removeAll(), backgroundTask.unregister()]);
       // Under the same lock, so that a waiting check cannot restore what was removed.
@@ -144,6 +144,6 @@ export function createAlertService(dependencies: AlertServiceDependencies): Aler
     runBackgroundCheck,
     openNotification: notificationId =>
       runExclusive(() => notifier.openNotification(notificationId)),
-    reset,
+    resetService,
   };
 }

@@ -39,7 +39,7 @@ export interface ReportService extends Pick<
   /** Also deletes the photo of an open form. Logs a file system error instead of throwing it. */
   deleteUnusedPhotos(): void;
   /** Deletes every report, photo and the install id. A late response then writes nothing. */
-  reset(): Promise<void>;
+  resetService(): Promise<void>;
 }
 
 interface ReportServiceDependencies extends Pick<
@@ -133,7 +133,7 @@ export function createReportService(dependencies: ReportServiceDependencies): Re
       return listReportsToWithdraw(scope).length;
     },
 
-    async reset() {
+    async resetService() {
       await store.state.clear();
       queue.cancelRequests();
       photos.listFileNames().forEach(photos.deletePhoto);
