@@ -69,7 +69,7 @@ export function getNumericRainMm(hour: WeatherHour): number | null {
 }
 
 /** Removes floating-point error, with which a sum such as 10 × 0.1 misses a threshold of 1. */
-export function roundAggregate(value: number): number {
+function roundAggregate(value: number): number {
   return round(value, 2);
 }
 
