@@ -1,18 +1,24 @@
+import { once } from 'es-toolkit';
+
 import type { LocalNotification } from '@/services/alerts/alertAdapters';
 import { BRAND_COLORS } from '@/theme/colors';
 import { FONTS } from '@/theme/typography';
 
 const DISPLAY_DURATION_MS = 10_000;
 
-const BANNER_STYLE: Partial<CSSStyleDeclaration> = {
+const CONTAINER_STYLE: Partial<CSSStyleDeclaration> = {
   position: 'fixed',
   top: '8px',
   left: '50%',
   transform: 'translateX(-50%)',
   display: 'grid',
-  gap: '4px',
-  boxSizing: 'border-box',
+  gap: '8px',
   width: 'min(100% - 16px, 424px)',
+};
+
+const BANNER_STYLE: Partial<CSSStyleDeclaration> = {
+  display: 'grid',
+  gap: '4px',
   padding: '14px 16px',
   borderRadius: '18px',
   background: BRAND_COLORS.mountain,
@@ -21,6 +27,12 @@ const BANNER_STYLE: Partial<CSSStyleDeclaration> = {
   font: `15px/21px ${FONTS.regular}`,
   cursor: 'pointer',
 };
+
+const getContainer = once(() => {
+  const container = document.body.appendChild(document.createElement('div'));
+  Object.assign(container.style, CONTAINER_STYLE);
+  return container;
+});
 
 /** Draws a notification over the page, as a phone does over the open app. */
 export function showNotificationBanner(
@@ -41,6 +53,6 @@ export function showNotificationBanner(
     onTap();
   });
 
-  document.body.append(banner);
+  getContainer().append(banner);
   setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
 }
