@@ -1,14 +1,14 @@
 import type { Bulletin, HazardDay, TreatmentWindow } from '@rugiada/contract';
 import { millisecondsInDay } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
-import { setHours } from 'date-fns/setHours';
+
+import { createDistrictTime } from '../districtTime';
 
 export function isBulletinStale(bulletin: Bulletin, currentTime: Date): boolean {
   return currentTime.getTime() - Date.parse(bulletin.issuedAt) > millisecondsInDay;
 }
 
 export function hasWindowEnded(window: TreatmentWindow, currentTime: Date): boolean {
-  return setHours(parseISO(window.date), window.endHour) <= currentTime;
+  return createDistrictTime(window.date, window.endHour) <= currentTime;
 }
 
 export function hasHazardEnded(hazard: HazardDay, currentTime: Date): boolean {

@@ -3,6 +3,7 @@ import { upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { addCalendarDays, countDaysBetween, formatIsoDate } from '../dates';
+import { getDistrictHour } from '../districtTime';
 import type { Formatters } from '../formatters';
 
 const FROST_NIGHT_KEYS = [
@@ -33,15 +34,15 @@ export function formatHazardTiming(
   t: TFunction,
   formatters: Formatters
 ): string {
-  const { formatDate, formatRelativeDay } = formatters;
+  const { formatRelativeDay } = formatters;
   const day = upperFirst(
     type === 'frost' ? formatNight(date, currentDate, t, formatters) : formatRelativeDay(date)
   );
   if (startsAt === null || endsAt === null) return day;
 
-  const endHour = formatDate(endsAt, 'k');
+  const endHour = getDistrictHour(endsAt) || 24;
   if (formatIsoDate(new Date(startsAt)) < currentDate) {
     return t('today.hazards.untilHour', { day, endHour });
   }
-  return `${day}, ${formatDate(startsAt, 'H')}–${endHour}`;
+  return `${day}, ${getDistrictHour(startsAt)}–${endHour}`;
 }
